@@ -1,0 +1,56 @@
+export type NameError =
+  | { type: 'empty' }
+  | { type: 'tooLong'; maxLength: number }
+  | { type: 'duplicate'; existingName: string };
+
+/** The form in which a name is stored. */
+export function cleanName(text: string): string {
+  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
+}
+
+/** Two names are the same name if their keys are equal. */
+export function getNameKey(name: string): string {
+  // Upper case, because it also equates "ß" with "SS" and both forms of the Greek sigma.
+  return cleanName(name).normalize('NFKC').toLowerCase().toUpperCase();
+}
+
+/** Counts code points, so that an emoji is not two characters. */
+export function countCharacters(text: string): number {
+  return [...text].length;
+}
+
+export function findByName<Row extends { name: string }>(
+  rows: readonly Row[],
+  name: string,
+): Row | undefined {
+  const nameKey = getNameKey(name);
+  return rows.find(row => getNameKey(row.name) === nameKey);
+}
+
+/** `siblings` are the other rows in the scope within which the name must be unique. */
+export function validateName(
+  text: string,
+  maxLength: number,
+  siblings: readonly { name: string }[],
+): NameError | null {
+  const name = cleanName(text);
+  if (name === '') return { type: 'empty' };
+  if (countCharacters(name) > maxLength) return { type: 'tooLong', maxLength };
+  const duplicate = findByName(siblings, name);
+  return duplicate ? { type: 'duplicate', existingName: duplicate.name } : null;
+}
+
+/** Like `getNameKey`, but also without accents. */
+export function getSearchKey(text: string): string {
+  return getNameKey(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '');
+}
+
+/** True if `name` contains every word of `query`, ignoring case and accents. */
+export function matchesSearchQuery(name: string, query: string): boolean {
+  const nameKey = getSearchKey(name);
+  return getSearchKey(query)
+    .split(' ')
+    .every(word => nameKey.includes(word));
+}

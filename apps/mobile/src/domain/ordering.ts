@@ -1,0 +1,10 @@
+type Ordered = { order: number };
+
+export function compareByOrder(first: Ordered, second: Ordered): number {
+  return first.order - second.order;
+}
+
+/** Deletions leave gaps in `order`, so the item count is not a safe next value. */
+export function getNextOrder(items: readonly Ordered[]): number {
+  return items.reduce((nextOrder, item) => Math.max(nextOrder, item.order + 1), 0);
+}

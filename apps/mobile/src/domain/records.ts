@@ -1,0 +1,85 @@
+import type { Diary } from './diary/diary';
+import { listExerciseSessions } from './diary/queries';
+import type { EntryKey, Id, Session, SetValues } from './model';
+import { roundToTenth } from './rounding';
+import { measureSet } from './setMetrics';
+
+/** Weights are in kg, rounded as displayed, so 220.5 lb does not beat 100 kg. 0 means none. */
+type Scores = { oneRepMax: number; weight: number; bodyweightReps: number };
+
+type RecordHistory = {
+  recordSetIds: Set<Id>;
+  /** What another set in the last scanned session must beat. Null if it cannot set a record. */
+  scoresToBeat: Scores | null;
+};
+
+const MAX_EXTRA_REPS_FOR_HINT = 3;
+
+/** Assisted and warm-up sets neither set a record nor raise the figure to beat. */
+export function isRecordEligible(set: SetValues): boolean {
+  return !set.assisted && !set.warmUp;
+}
+
+function scoreSet(set: SetValues): Scores {
+  return {
+    oneRepMax: roundToTenth(measureSet(set, 'oneRepMax', 'kg') ?? 0),
+    weight: roundToTenth(measureSet(set, 'weight', 'kg') ?? 0),
+    bodyweightReps: set.weight === 0 ? set.reps : 0,
+  };
+}
+
+function beatsScores(scores: Scores, best: Scores): boolean {
+  return (
+    scores.weight > best.weight ||
+    (best.oneRepMax > 0 && scores.oneRepMax > best.oneRepMax) ||
+    (best.bodyweightReps > 0 && scores.bodyweightReps > best.bodyweightReps)
+  );
+}
+
+function mergeBestScores(first: Scores, second: Scores): Scores {
+  return {
+    oneRepMax: Math.max(first.oneRepMax, second.oneRepMax),
+    weight: Math.max(first.weight, second.weight),
+    bodyweightReps: Math.max(first.bodyweightReps, second.bodyweightReps),
+  };
+}
+
+function scanRecords(sessions: readonly Pick<Session, 'sets'>[]): RecordHistory {
+  const recordSetIds = new Set<Id>();
+  let best: Scores | null = null;
+  let isFirstSession = true;
+  for (const session of sessions) {
+    isFirstSession = best === null;
+    for (const set of session.sets) {
+      if (!isRecordEligible(set)) continue;
+      const scores = scoreSet(set);
+      if (best && !isFirstSession && beatsScores(scores, best)) recordSetIds.add(set.id);
+      best = mergeBestScores(scores, best ?? scores);
+    }
+  }
+  return { recordSetIds, scoresToBeat: isFirstSession ? null : best };
+}
+
+/** The ids of the exercise's sets that were a record when they were performed. */
+export function findRecordSetIds(diary: Diary, exerciseId: Id): ReadonlySet<Id> {
+  return scanRecords(listExerciseSessions(diary, exerciseId)).recordSetIds;
+}
+
+/** The 1RM in kg that the entry's next set must beat, or null if that set cannot be a record. */
+export function findOneRepMaxToBeat(diary: Diary, { date, exerciseId }: EntryKey): number | null {
+  const sessions = listExerciseSessions(diary, exerciseId);
+  const { scoresToBeat } = scanRecords([
+    ...sessions.filter(session => session.date < date),
+    sessions.find(session => session.date === date) ?? { sets: [] },
+  ]);
+  return scoresToBeat?.oneRepMax || null;
+}
+
+/** The fewest reps at the weight of `set` that beat `oneRepMaxKg`, or null if out of reach. */
+export function findRepsForRecord(set: SetValues, oneRepMaxKg: number): number | null {
+  if (!isRecordEligible(set)) return null;
+  for (let reps = 1; reps <= set.reps + MAX_EXTRA_REPS_FOR_HINT; reps += 1) {
+    if (scoreSet({ ...set, reps }).oneRepMax > oneRepMaxKg) return reps;
+  }
+  return null;
+}

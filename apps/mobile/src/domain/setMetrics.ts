@@ -1,0 +1,28 @@
+import { calculateOneRepMax } from './maxima';
+import type { SetValues, WeightUnit } from './model';
+import { convertMass } from './units';
+
+export type SetMetric = 'oneRepMax' | 'weight' | 'reps';
+export type BestSet = { set: SetValues; value: number };
+
+/** Unrounded, in `unit`. Null if the set has no such figure; an assisted set has none. */
+export function measureSet(set: SetValues, metric: SetMetric, unit: WeightUnit): number | null {
+  if (set.assisted) return null;
+  if (metric === 'reps') return set.reps;
+  const weight = convertMass(set.weight, set.unit, unit);
+  return metric === 'weight' ? weight : calculateOneRepMax(weight, set.reps);
+}
+
+/** The first of `sets` with the highest `metric`, or null if none has that figure. */
+export function findBestSet(
+  sets: readonly SetValues[],
+  metric: SetMetric,
+  unit: WeightUnit,
+): BestSet | null {
+  let best: BestSet | null = null;
+  for (const set of sets) {
+    const value = measureSet(set, metric, unit);
+    if (value !== null && (best === null || value > best.value)) best = { set, value };
+  }
+  return best;
+}

@@ -1,0 +1,54 @@
+const androidPreset = require('jest-expo/android/jest-preset');
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+// Name prefixes of the packages that ship untranspiled or ES-module code.
+const TRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'gifted-charts-core',
+  'heroui-native',
+  'lucide-react-native',
+  'react-error-boundary',
+  'sonner-native',
+  'uniwind',
+  'uuid',
+];
+
+function createPhoneProject(displayName, { watchPlugins, ...preset }) {
+  const [transformer, options] = preset.transform['\\.[jt]sx?$'];
+  // The React Compiler is on in both builds, so the tests run its output too.
+  const caller = { ...options.caller, supportsReactCompiler: true };
+  return {
+    ...preset,
+    displayName,
+    roots: ['<rootDir>/apps', '<rootDir>/packages', '<rootDir>/test'],
+    testMatch: ['<rootDir>/test/{screens,device}/**/*.test.{ts,tsx}'],
+    transform: {
+      '/node_modules/.+\\.m?[jt]sx?$': [transformer, options],
+      ...preset.transform,
+      '\\.[jt]sx?$': [transformer, { ...options, caller }],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')}))`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpLibraryMocks.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'rules',
+      roots: ['<rootDir>/apps', '<rootDir>/test'],
+      testMatch: ['<rootDir>/test/{domain,data}/**/*.test.ts'],
+      moduleNameMapper: { '^@/(.*)$': '<rootDir>/apps/mobile/src/$1' },
+      setupFilesAfterEnv: ['<rootDir>/test/support/setUpPropertyTests.ts'],
+    },
+    createPhoneProject('ios', iosPreset),
+    createPhoneProject('android', androidPreset),
+  ],
+};
