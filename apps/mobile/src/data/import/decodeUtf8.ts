@@ -1,0 +1,20 @@
+import { ImportError } from './ImportError';
+
+const MAX_IMPORT_MEGABYTES = 50;
+export const MAX_IMPORT_BYTE_COUNT = MAX_IMPORT_MEGABYTES * 1024 * 1024;
+
+/** Call it with the file's size before reading the file. */
+export function assertImportSize(byteCount: number): void {
+  if (byteCount > MAX_IMPORT_BYTE_COUNT) {
+    throw new ImportError('tooLarge', { maxMegabytes: MAX_IMPORT_MEGABYTES });
+  }
+}
+
+/** Drops a leading BOM. */
+export function decodeUtf8(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new ImportError('notUtf8');
+  }
+}
