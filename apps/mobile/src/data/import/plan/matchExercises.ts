@@ -5,7 +5,7 @@ import { getNameKey } from '@/domain/names';
 
 import { getOrCreate } from '../maps';
 import type { ExportSource } from '../types';
-import type { FileExercise } from './fileExercises';
+import { getImportNameKey, type FileExercise } from './fileExercises';
 
 /** The diary's exercises that each exercise of the file stands for, best match first. */
 export type ExerciseMatches = ReadonlyMap<FileExercise, readonly Exercise[]>;
@@ -14,15 +14,16 @@ type Lookup = (fileExercise: FileExercise) => readonly Exercise[];
 
 function createNameLookup(
   exercises: readonly Exercise[],
+  source: ExportSource,
   listNames: (exercise: Exercise) => readonly string[],
 ): Lookup {
   const exercisesByNameKey = new Map<string, Exercise[]>();
   for (const exercise of exercises) {
     for (const name of listNames(exercise)) {
-      getOrCreate(exercisesByNameKey, getNameKey(name), () => []).push(exercise);
+      getOrCreate(exercisesByNameKey, getImportNameKey(name, source), () => []).push(exercise);
     }
   }
-  return ({ name }) => exercisesByNameKey.get(getNameKey(name)) ?? [];
+  return ({ name }) => exercisesByNameKey.get(getImportNameKey(name, source)) ?? [];
 }
 
 /** In order of priority. */
@@ -30,8 +31,12 @@ function listLookups(diary: Diary, source: ExportSource): Lookup[] {
   const exercises = listRows(diary, 'exercises').filter(exercise =>
     diary.rows.bodyParts.has(exercise.bodyPartId),
   );
-  const findByImportedName = createNameLookup(exercises, exercise => exercise.importedAs ?? []);
-  const findByCurrentName = createNameLookup(exercises, exercise => [exercise.name]);
+  const findByImportedName = createNameLookup(
+    exercises,
+    source,
+    exercise => exercise.importedAs ?? [],
+  );
+  const findByCurrentName = createNameLookup(exercises, source, exercise => [exercise.name]);
   if (source !== 'chalkmark') return [findByImportedName, findByCurrentName];
 
   const restrictToBodyPart =

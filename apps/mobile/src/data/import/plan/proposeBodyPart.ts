@@ -35,13 +35,19 @@ const CATALOG_BODY_PARTS = new Map(
   ),
 );
 
-function guessMuscleGroup({ name, muscles }: FileExercise): MuscleGroup | undefined {
-  const listedGroup = muscles.split(',').map(findMuscleGroup).find(Boolean);
-  if (listedGroup) return listedGroup;
+function guessGroupFromName(name: string): MuscleGroup | undefined {
   const keywordGroup = findMuscleGroup(name);
   const [nameWithoutEquipment = ''] = name.split(/[(,]/);
   const bodyPart = CATALOG_BODY_PARTS.get(getKeyword(nameWithoutEquipment));
   return bodyPart && bodyPart !== keywordGroup?.bodyPart ? { bodyPart, names: [] } : keywordGroup;
+}
+
+/** Muscle lists are not ordered by importance, so the name selects among the listed groups. */
+function guessMuscleGroup({ name, muscles }: FileExercise): MuscleGroup | undefined {
+  const namedGroup = guessGroupFromName(name);
+  const listedGroups = muscles.split(',').flatMap(muscle => findMuscleGroup(muscle) ?? []);
+  const isListed = listedGroups.some(group => group.bodyPart === namedGroup?.bodyPart);
+  return isListed ? namedGroup : (listedGroups[0] ?? namedGroup);
 }
 
 /** The proposer gives the body part name for a new exercise, from the diary's own if one fits. */

@@ -133,7 +133,7 @@ export function mapColumns(columns: readonly Column[]): ColumnMap {
   const columnMap: ColumnMap = {};
   for (const { field, keywords } of FIELD_KEYWORDS) {
     const [first, second] = keywords.flatMap(keyword =>
-      columns.filter(column => column.baseKeyword === keyword),
+      columns.filter(column => column.keyword === keyword || column.baseKeyword === keyword),
     );
     if (first) columnMap[field] = first;
     if (field === 'weight' && first?.unit && second?.unit) columnMap.secondWeight = second;

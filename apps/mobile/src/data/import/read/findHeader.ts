@@ -48,7 +48,7 @@ function createHeaderError(rejectedHeaders: readonly Header[]): ImportError {
       return new ImportError('unsupportedOldStrongLifts');
     }
     const [code, secondCode] = listMissingColumnCodes(header);
-    if (code && !secondCode) return new ImportError(code, { lineNumber: header.lineNumber });
+    if (code && !secondCode) return new ImportError(code, header.lineNumber);
   }
   return new ImportError('unknownFormat');
 }

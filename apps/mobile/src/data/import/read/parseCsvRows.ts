@@ -6,11 +6,14 @@ import type { Header } from './findHeader';
 
 export type CsvRow = { lineNumber: number; cells: readonly string[]; isFilledDown?: true };
 
-// Small, because the rest of a block is parsed again after each row with a stray quote.
-const LINES_PER_BLOCK = 100;
+const MAX_BLOCK_LINE_COUNT = 250;
 
 function countLines(cells: readonly string[]): number {
-  return cells.join('').split('\n').length;
+  let lineCount = 1;
+  for (const cell of cells) {
+    if (cell.includes('\n')) lineCount += cell.split('\n').length - 1;
+  }
+  return lineCount;
 }
 
 /** Returns at least one row, starting at `startIndex`. */
@@ -18,7 +21,7 @@ function parseBlock(
   lines: readonly string[],
   startIndex: number,
   delimiter: string,
-  lineCount = LINES_PER_BLOCK,
+  lineCount: number,
 ): string[][] {
   const endIndex = startIndex + lineCount;
   // Papa Parse takes a quote as an opening quote only directly after the delimiter.
@@ -46,8 +49,12 @@ export async function parseCsvRows(
   const rows: CsvRow[] = [];
   let lineIndex = header.lineNumber;
   let batchStartIndex = lineIndex;
+  let blockLineCount = MAX_BLOCK_LINE_COUNT;
   while (lineIndex < lines.length) {
-    for (const cells of parseBlock(lines, lineIndex, header.delimiter)) {
+    const blockRows = parseBlock(lines, lineIndex, header.delimiter, blockLineCount);
+    // A stray quote wastes the rest of its block, so blocks shrink where those are frequent.
+    blockLineCount = Math.min(blockRows.length * 2, MAX_BLOCK_LINE_COUNT);
+    for (const cells of blockRows) {
       if (cells.some(cell => cell.trim() !== '')) rows.push({ lineNumber: lineIndex + 1, cells });
       lineIndex += countLines(cells);
     }

@@ -42,8 +42,8 @@ export function createDateParser(): (text: string) => ParsedDate | null {
     const clock = CLOCK_PATTERN.exec(normalizedText);
     const day = parseCachedDay(normalizedText.slice(0, clock?.index).trim());
     if (!day) return null;
-    if (!clock) return { ...day, text, secondOfDay: 0 };
-    const date = { ...day, text, secondOfDay: getSecondOfDay(clock) };
+    if (!clock) return { text, secondOfDay: 0, ...day };
+    const date = { text, secondOfDay: getSecondOfDay(clock), ...day };
     const zoneText = normalizedText.slice(clock.index + clock[0].length).trim();
     return zoneText === '' ? date : convertToLocalTime(date, zoneText);
   });
