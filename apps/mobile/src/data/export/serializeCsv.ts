@@ -11,88 +11,78 @@ import type { CardioValues, Session, SetValues } from '@/domain/model';
 
 import { addFormulaGuard } from './formulaGuard';
 
-const COLUMN_NAMES = [
+const SET_COLUMNS = ['Weight', 'Weight Unit', 'Reps', 'Assisted', 'Warm-up', 'RPE'];
+const CARDIO_COLUMNS = ['Duration (s)', 'Distance', 'Distance Unit', 'Calories'];
+const NOTE_COLUMNS = ['Workout Note', 'Exercise Note'];
+const HEADER = [
   'Date',
   'Body Part',
   'Exercise',
   'Set',
-  'Weight',
-  'Weight Unit',
-  'Reps',
-  'Assisted',
-  'Warm-up',
-  'RPE',
-  'Duration (s)',
-  'Distance',
-  'Distance Unit',
-  'Calories',
-  'Workout Note',
-  'Exercise Note',
+  ...SET_COLUMNS,
+  ...CARDIO_COLUMNS,
+  ...NOTE_COLUMNS,
   'Exercise ID',
-] as const;
+];
 const LINE_END = '\r\n';
 
-type CsvRecord = Partial<Record<(typeof COLUMN_NAMES)[number], string | number | null>>;
+type Cell = string | number | null | undefined;
+
+function createBlankCells(columns: readonly string[]): Cell[] {
+  return columns.map(() => null);
+}
 
 function formatFlag(value: boolean | undefined): string {
   return value ? 'yes' : 'no';
 }
 
-function getSetCells(set: SetValues): CsvRecord {
-  return {
-    Weight: set.weight,
-    'Weight Unit': set.unit,
-    Reps: set.reps,
-    Assisted: formatFlag(set.assisted),
-    'Warm-up': formatFlag(set.warmUp),
-    RPE: set.rpe,
-  };
+function listSetCells({ weight, unit, reps, assisted, warmUp, rpe }: SetValues): Cell[] {
+  return [
+    weight,
+    unit,
+    reps,
+    formatFlag(assisted),
+    formatFlag(warmUp),
+    rpe,
+    ...createBlankCells(CARDIO_COLUMNS),
+  ];
 }
 
-function getCardioCells(log: CardioValues): CsvRecord {
-  return {
-    'Duration (s)': log.durationSec,
-    Distance: log.distance,
-    'Distance Unit': log.distanceUnit,
-    Calories: log.calories,
-  };
+function listCardioCells({ durationSec, distance, distanceUnit, calories }: CardioValues): Cell[] {
+  return [...createBlankCells(SET_COLUMNS), durationSec, distance, distanceUnit, calories];
 }
 
 /** Each note is written once, in the first session of its workout or exercise. */
-function getNoteCells(diary: Diary, session: Session): CsvRecord {
+function listNoteCells(diary: Diary, session: Session): Cell[] {
   const workout = getRow(diary, 'workouts', session.entry.workoutId);
   const exercise = getRow(diary, 'exercises', session.exerciseId);
   const isFirstOfWorkout = listDateSessions(diary, session.date)[0] === session;
   const isFirstOfExercise = listExerciseSessions(diary, exercise.id)[0] === session;
-  return {
-    'Workout Note': isFirstOfWorkout ? addFormulaGuard(workout.note ?? '') : null,
-    'Exercise Note': isFirstOfExercise ? addFormulaGuard(exercise.note ?? '') : null,
-  };
+  return [
+    isFirstOfWorkout && workout.note ? addFormulaGuard(workout.note) : null,
+    isFirstOfExercise && exercise.note ? addFormulaGuard(exercise.note) : null,
+  ];
 }
 
-function listSessionRecords(diary: Diary, session: Session): CsvRecord[] {
-  const sessionCells: CsvRecord = {
-    Date: session.date,
-    'Body Part': addFormulaGuard(getExerciseBodyPart(diary, session.exerciseId).name),
-    Exercise: addFormulaGuard(getRow(diary, 'exercises', session.exerciseId).name),
-    'Exercise ID': session.exerciseId,
-  };
-  const logRecords = [...session.sets.map(getSetCells), ...session.cardioLogs.map(getCardioCells)];
-  return logRecords.map((logCells, index) => ({
-    ...sessionCells,
+function listSessionRows(diary: Diary, session: Session): Cell[][] {
+  const { date, exerciseId, sets, cardioLogs } = session;
+  const bodyPartName = addFormulaGuard(getExerciseBodyPart(diary, exerciseId).name);
+  const exerciseName = addFormulaGuard(getRow(diary, 'exercises', exerciseId).name);
+  return [...sets.map(listSetCells), ...cardioLogs.map(listCardioCells)].map((logCells, index) => [
+    date,
+    bodyPartName,
+    exerciseName,
+    index + 1,
     ...logCells,
-    ...(index === 0 && getNoteCells(diary, session)),
-    Set: index + 1,
-  }));
+    ...(index === 0 ? listNoteCells(diary, session) : createBlankCells(NOTE_COLUMNS)),
+    exerciseId,
+  ]);
 }
 
 /** One row per set or cardio log, oldest first. Excel needs the BOM to read the file as UTF-8. */
 export function serializeCsv(diary: Diary): string {
   const rows = diary.workoutDates
     .flatMap(date => listDateSessions(diary, date))
-    .flatMap(session => listSessionRecords(diary, session))
-    .map(record => COLUMN_NAMES.map(name => record[name]));
-  return (
-    Papa.BYTE_ORDER_MARK + Papa.unparse([COLUMN_NAMES, ...rows], { newline: LINE_END }) + LINE_END
-  );
+    .flatMap(session => listSessionRows(diary, session));
+  return Papa.BYTE_ORDER_MARK + Papa.unparse([HEADER, ...rows], { newline: LINE_END }) + LINE_END;
 }
