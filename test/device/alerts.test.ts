@@ -5,16 +5,7 @@ import { isAndroid, mockAndroidApiLevel } from './support/platform';
 import appConfig from '../../apps/mobile/app.config';
 import { createAlertService } from '../../apps/mobile/device/alerts';
 
-jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
-  ...jest.requireActual('expo-notifications/build/Notifications.types'),
-  cancelScheduledNotificationAsync: jest.fn(),
-  dismissNotificationAsync: jest.fn(),
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-}));
+jest.mock('expo-notifications', () => jest.requireActual('./support/notificationsMock'));
 
 const NOW = Date.UTC(2026, 0, 7, 18);
 const ENDS_AT = NOW + 90_000;

@@ -1,4 +1,3 @@
-/// <reference types="jest" />
 import { Platform } from 'react-native';
 
 export const isAndroid = Platform.OS === 'android';
