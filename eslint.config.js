@@ -1,12 +1,13 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
+const { readdirSync } = require('node:fs');
 
 const SOURCE = './apps/mobile/src';
 /** A layer may import only the layers after it, and the leaves. */
 const LAYERS = ['navigation', 'screens', 'components', 'formatting', 'stores', 'data', 'domain'];
 const LEAVES = ['services', 'i18n', 'routes.ts'];
 const ROOT_MODULES = ['App.tsx', 'root'];
-const FEATURES = require('node:fs').readdirSync(`${__dirname}/${SOURCE}/screens`);
+const FEATURES = readdirSync(`${__dirname}/${SOURCE}/screens`);
 
 function getSourcePaths(names) {
   return names.map(name => `${SOURCE}/${name}`);

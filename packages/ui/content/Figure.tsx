@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Caption } from './Caption';
+import { Text, type Tone } from './Text';
+
+type FigureProps = {
+  value: string;
+  unit?: string;
+  isLarge?: boolean;
+  isTabular?: boolean;
+  tone?: Tone;
+};
+export type LabelledFigure = { label: string; value: string; unit?: string };
+
+/** A number with a small, quiet unit. */
+export function Figure({ value, unit, isLarge = false, isTabular, tone }: FigureProps): ReactNode {
+  return (
+    <Text variant={isLarge ? 'largeFigure' : 'figure'} tone={tone} isTabular={isTabular}>
+      {value}
+      {unit !== undefined && (
+        <Text
+          variant={isLarge ? 'control' : 'smallControl'}
+          tone="quiet"
+          className="tracking-normal"
+        >
+          {` ${unit}`}
+        </Text>
+      )}
+    </Text>
+  );
+}
+
+type FigureRowProps = { figures: readonly LabelledFigure[]; isCompact?: boolean };
+
+export function FigureRow({ figures, isCompact = false }: FigureRowProps): ReactNode {
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      {figures.map(({ label, value, unit }) => {
+        const text = unit === undefined ? value : `${value} ${unit}`;
+        return (
+          <View
+            key={label}
+            accessible
+            role="group"
+            aria-label={`${label}, ${text}`}
+            className={`max-w-full grow ${isCompact ? 'min-w-1/5' : 'min-w-1/4'}`}
+          >
+            {isCompact ? (
+              <Text variant="strong">{text}</Text>
+            ) : (
+              <Figure value={value} unit={unit} />
+            )}
+            <Caption>{label}</Caption>
+          </View>
+        );
+      })}
+    </View>
+  );
+}

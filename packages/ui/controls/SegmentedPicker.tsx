@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { PressTarget } from './PressTarget';
+import { Text } from '../content/Text';
+
+type SegmentedPickerProps<Value> = {
+  label: string;
+  options: readonly Value[];
+  getOptionLabel: (option: Value) => string;
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+};
+
+export function SegmentedPicker<Value extends string | number>({
+  label,
+  options,
+  getOptionLabel,
+  value,
+  onChange,
+}: SegmentedPickerProps<Value>): ReactNode {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="max-w-full flex-row flex-wrap rounded-panel bg-recess p-1"
+    >
+      {options.map(option => (
+        <PressTarget
+          key={option}
+          role="radio"
+          aria-checked={option === value}
+          hitSlop={{ top: 4, bottom: 4 }}
+          onPress={() => onChange(option)}
+          className={`min-h-10 min-w-14 grow items-center justify-center rounded-full px-2 ${option === value ? 'bg-primary' : ''}`}
+        >
+          <Text variant="smallControl" tone={option === value ? 'page' : 'primary'}>
+            {getOptionLabel(option)}
+          </Text>
+        </PressTarget>
+      ))}
+    </View>
+  );
+}

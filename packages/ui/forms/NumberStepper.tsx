@@ -1,0 +1,27 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+
+import { NumberInput, type NumberInputProps } from './NumberInput';
+import { RepeatButton } from '../controls/RepeatButton';
+
+type NumberStepperProps = Omit<NumberInputProps, 'leading' | 'trailing'> & {
+  decreaseLabel: string;
+  increaseLabel: string;
+  onStep: (direction: -1 | 1) => void;
+};
+
+export function NumberStepper({
+  decreaseLabel,
+  increaseLabel,
+  onStep,
+  ...props
+}: NumberStepperProps): ReactNode {
+  return (
+    <NumberInput
+      leading={<RepeatButton label={decreaseLabel} icon={Minus} onActivate={() => onStep(-1)} />}
+      trailing={<RepeatButton label={increaseLabel} icon={Plus} onActivate={() => onStep(1)} />}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { useRef, type PropsWithChildren, type ReactNode, type Ref } from 'react';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FittedScrollView } from './FittedScrollView';
+
+/** The frame of a screen: clear of the system bars and the keyboard, and a column on tablets. */
+export function Page({ children }: PropsWithChildren): ReactNode {
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  return (
+    <View
+      className="flex-1 bg-page"
+      style={{ paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View className="w-full max-w-160 flex-1 self-center">{children}</View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+type PageContentProps = Omit<ScrollViewProps, 'contentContainerClassName'> & {
+  ref?: Ref<ScrollView>;
+};
+
+/** The scrolling part of a page. `className` applies to its content. */
+export function PageContent({ className = 'gap-3', ...props }: PageContentProps): ReactNode {
+  return (
+    <ScrollView
+      className="flex-1"
+      contentContainerClassName={`grow px-5 pt-1 pb-5 ${className}`}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
+  );
+}
+
+/** Pinned below the content. If even that overflows, its end, the main action, stays visible. */
+export function PageFooter({ children }: PropsWithChildren): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollToEnd = (): void => scrollViewRef.current?.scrollToEnd({ animated: false });
+  return (
+    <FittedScrollView
+      ref={scrollViewRef}
+      onLayout={scrollToEnd}
+      contentContainerClassName="gap-2 px-5 pt-2 pb-4"
+    >
+      {children}
+    </FittedScrollView>
+  );
+}

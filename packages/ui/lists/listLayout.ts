@@ -1,0 +1,8 @@
+import type { ViewStyle } from 'react-native';
+
+/** The padding of `PageContent`, for third-party lists that take no class name. */
+export const LIST_CONTENT_STYLE: ViewStyle = {
+  paddingHorizontal: 20,
+  paddingTop: 4,
+  paddingBottom: 20,
+};

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { toast, Toaster } from 'sonner-native';
+
+import { Text } from '../content/Text';
+import { Button } from '../controls/Button';
+import { Panel } from '../layout/Panel';
+
+const TITLE_BAR_HEIGHT = 76;
+const MESSAGE_DURATION_MS = 5000;
+const ACTION_DURATION_MS = 8000;
+const TOAST_ANIMATION = { enter: FadeIn.duration(160), exit: FadeOut.duration(120) };
+
+type ToastAction = { label: string; onPress: () => void };
+
+/** Replaces the visible toast. Returns a function that dismisses the new one. */
+export function showToast(message: string, action?: ToastAction): () => void {
+  const dismissToast = (): void => void toast.dismiss(toastId);
+  const handleActionPress = (): void => {
+    dismissToast();
+    action?.onPress();
+  };
+  const toastId = toast.custom(
+    <View className="w-full max-w-160 self-center px-5">
+      <Panel className="min-h-13 flex-row flex-wrap items-center justify-end border border-panel-control px-1">
+        <Text role="status" variant="control" className="min-w-1/2 flex-1 px-4 py-3">
+          {message}
+        </Text>
+        {action && (
+          <Button
+            label={action.label}
+            variant="transparent"
+            tone="emphasis"
+            onPress={handleActionPress}
+          />
+        )}
+      </Panel>
+    </View>,
+    { duration: action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS },
+  );
+  AccessibilityInfo.announceForAccessibility(message);
+  return dismissToast;
+}
+
+/** Shows toasts below the title bar, where they cover neither its buttons nor the main action. */
+export function ToastHost(): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toaster
+      position="top-center"
+      offset={insets.top + TITLE_BAR_HEIGHT}
+      visibleToasts={1}
+      animation={TOAST_ANIMATION}
+    />
+  );
+}
