@@ -26,6 +26,10 @@ export function listPlannedDrafts(drafts: Drafts, date: LocalDate): DraftEntry[]
   return drafts.filter(draft => draft.date === date && countLogs(draft) > 0);
 }
 
+export function countPlannedLogs(drafts: Drafts, date: LocalDate): number {
+  return listPlannedDrafts(drafts, date).reduce((count, draft) => count + countLogs(draft), 0);
+}
+
 /** Removes the matching planned logs, and each draft that loses its last one. */
 export function removePlannedLogs(drafts: Drafts, shouldRemove: (logId: Id) => boolean): Drafts {
   return drafts.flatMap(draft => {

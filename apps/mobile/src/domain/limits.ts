@@ -11,6 +11,10 @@ export const NUMBER_RULES = {
   calories: { min: 0, max: 50_000, step: 1 },
   timerPresetSec: { min: 10, max: 600, step: 1 },
   bodyWeight: { min: 1, max: 1000, step: 0.05 },
+  barWeight: { min: 0, max: 100, step: 0.25 },
+  plateWeight: { min: 0.25, max: 100, step: 0.25 },
 } satisfies Record<string, NumberRule>;
 
 export const MAX_NAME_LENGTHS = { bodyPart: 30, exercise: 40, routine: 40 } as const;
+export const MAX_TIMER_PRESET_COUNT = 5;
+export const MAX_PLATE_SIZE_COUNT = 12;

@@ -47,10 +47,19 @@ export function getSearchKey(text: string): string {
     .replace(/[\u0300-\u036f]/g, '');
 }
 
-/** True if `name` contains every word of `query`, ignoring case and accents. */
-export function matchesSearchQuery(name: string, query: string): boolean {
-  const nameKey = getSearchKey(name);
-  return getSearchKey(query)
-    .split(' ')
-    .every(word => nameKey.includes(word));
+/** The rows whose name contains every word of `query`; first those that start with it. */
+export function searchByName<Row extends { name: string }>(
+  rows: readonly Row[],
+  query: string,
+): Row[] {
+  const queryKey = getSearchKey(query);
+  const queryWords = queryKey.split(' ');
+  const prefixMatches: Row[] = [];
+  const otherMatches: Row[] = [];
+  for (const row of rows) {
+    const nameKey = getSearchKey(row.name);
+    if (nameKey.startsWith(queryKey)) prefixMatches.push(row);
+    else if (queryWords.every(word => nameKey.includes(word))) otherMatches.push(row);
+  }
+  return [...prefixMatches, ...otherMatches];
 }

@@ -38,6 +38,14 @@ export function parseNumberInput(text: string, rule: NumberRule): NumberInputRes
     : { error: { rule, nearestValue } };
 }
 
+/** Blank text has neither a value nor an error. */
+export function parseOptionalNumberInput(
+  text: string,
+  rule: NumberRule,
+): Partial<NumberInputResult> {
+  return text.trim() === '' ? {} : parseNumberInput(text, rule);
+}
+
 /** The value after a stepper adds `delta` to `text`. Text that is not a number counts as 0. */
 export function stepNumberInput(text: string, delta: number, rule: NumberRule): number {
   const { value, error } = parseNumberInput(text, rule);

@@ -1,7 +1,8 @@
 import type { Diary } from './diary/diary';
-import { listExerciseSessions } from './diary/queries';
-import type { EntryKey, Id, Session, SetValues } from './model';
+import { listDateSessions, listExerciseSessions } from './diary/queries';
+import type { EntryKey, Id, LocalDate, Session, SetValues, StrengthSet, WeightUnit } from './model';
 import { roundToTenth } from './rounding';
+import { measureSession, type SessionMetric } from './sessionMetrics';
 import { measureSet } from './setMetrics';
 
 /** Weights are in kg, rounded as displayed, so 220.5 lb does not beat 100 kg. 0 means none. */
@@ -16,7 +17,7 @@ type RecordHistory = {
 const MAX_EXTRA_REPS_FOR_HINT = 3;
 
 /** Assisted and warm-up sets neither set a record nor raise the figure to beat. */
-export function isRecordEligible(set: SetValues): boolean {
+function isRecordEligible(set: SetValues): boolean {
   return !set.assisted && !set.warmUp;
 }
 
@@ -82,4 +83,25 @@ export function findRepsForRecord(set: SetValues, oneRepMaxKg: number): number |
     if (scoreSet({ ...set, reps }).oneRepMax > oneRepMaxKg) return reps;
   }
   return null;
+}
+
+/** The record sets of a day. */
+export function listDateRecords(diary: Diary, date: LocalDate): StrengthSet[] {
+  return listDateSessions(diary, date).flatMap(({ exerciseId, sets }) => {
+    const recordSetIds = findRecordSetIds(diary, exerciseId);
+    return sets.filter(set => recordSetIds.has(set.id));
+  });
+}
+
+/** The highest `metric` of any session. Warm-ups are left out, except from a session's volume. */
+export function findAllTimeBest(
+  sessions: readonly Session[],
+  metric: SessionMetric,
+  unit: WeightUnit,
+): number | undefined {
+  const values = sessions.flatMap(session => {
+    const sets = metric === 'volume' ? session.sets : session.sets.filter(isRecordEligible);
+    return measureSession({ ...session, sets }, metric, unit)?.value ?? [];
+  });
+  return values.length > 0 ? Math.max(...values) : undefined;
 }

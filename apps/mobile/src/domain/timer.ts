@@ -4,7 +4,7 @@ export const TIMER_STATUSES = ['idle', 'running', 'paused', 'done'] as const;
 
 export type TimerState = {
   status: (typeof TIMER_STATUSES)[number];
-  /** Set only while running. */
+  /** When the rest ends, or ended. Null while idle or paused. */
   endsAt: Timestamp | null;
   /** Set only while paused. */
   pausedRemainingSec: number | null;
@@ -16,6 +16,7 @@ export type TimerState = {
 
 export const TIMER_ADJUSTMENT_SEC = 15;
 const PREFERRED_PRESET_SEC = 90;
+const DONE_TIMEOUT_MS = 60 * 60 * 1000;
 
 export const IDLE_TIMER: TimerState = {
   status: 'idle',
@@ -43,12 +44,22 @@ export function startTimer(presetSec: number, now: Timestamp): TimerState {
   return { status: 'running', endsAt, pausedRemainingSec: null, presetSec, totalSec: presetSec };
 }
 
-export function finishTimer(timer: TimerState): TimerState {
-  return { ...timer, status: 'done', endsAt: null, pausedRemainingSec: null };
+export function finishTimer(timer: TimerState, now: Timestamp): TimerState {
+  const endsAt = Math.min(timer.endsAt ?? now, now);
+  return { ...timer, status: 'done', endsAt, pausedRemainingSec: null };
+}
+
+/** True once "done" belongs to an earlier visit to the gym and is no longer worth showing. */
+export function isTimerExpired(timer: TimerState, now: Timestamp): boolean {
+  return timer.status === 'done' && now - (timer.endsAt ?? 0) > DONE_TIMEOUT_MS;
+}
+
+export function getRunningEndsAt(timer: TimerState): Timestamp | null {
+  return timer.status === 'running' ? timer.endsAt : null;
 }
 
 function finishTimerIfElapsed(timer: TimerState, now: Timestamp): TimerState {
-  return getRemainingSec(timer, now) > 0 ? timer : finishTimer(timer);
+  return getRemainingSec(timer, now) > 0 ? timer : finishTimer(timer, now);
 }
 
 export function pauseTimer(timer: TimerState, now: Timestamp): TimerState {
@@ -75,7 +86,7 @@ export function resetTimer(timer: TimerState, now: Timestamp): TimerState {
 
 export function adjustTimer(timer: TimerState, deltaSec: number, now: Timestamp): TimerState {
   const totalSec = Math.max(0, timer.totalSec + deltaSec);
-  if (timer.endsAt !== null) {
+  if (timer.status === 'running' && timer.endsAt !== null) {
     const endsAt = timer.endsAt + deltaSec * 1000;
     return finishTimerIfElapsed({ ...timer, totalSec, endsAt }, now);
   }

@@ -88,3 +88,13 @@ export function findWorkout(diary: Diary, date: LocalDate): Workout | undefined 
 export function findWorkoutDateBefore(diary: Diary, date: LocalDate): LocalDate | undefined {
   return diary.workoutDates.findLast(workoutDate => workoutDate < date);
 }
+
+/** The workout dates in the month of `date`, oldest first. */
+export function listMonthWorkoutDates(diary: Diary, date: LocalDate): LocalDate[] {
+  const yearAndMonth = date.slice(0, 7);
+  return diary.workoutDates.filter(workoutDate => workoutDate.startsWith(yearAndMonth));
+}
+
+export function isDiaryEmpty(diary: Diary): boolean {
+  return Object.values(diary.rows).every(rows => rows.size === 0);
+}
