@@ -1,0 +1,81 @@
+import type { Diary } from '@/domain/diary/diary';
+import { listVisibleRows } from '@/domain/diary/visibleRows';
+import type { LocalDate, Timestamp } from '@/domain/model';
+import type { Settings } from '@/domain/settings';
+import type { BackupFileService } from '@/services/files';
+
+import { encodeSnapshot } from './snapshotCodec';
+
+const BACKUP_REASONS = ['daily', 'import', 'restore'] as const;
+const MAX_DAILY_COUNT = 3;
+const MAX_OTHER_COUNT = 2;
+// Android drops an app from the system backup above 25 MB, and the store can take 16 MB of that.
+const MAX_TOTAL_BYTE_COUNT = 8 * 1024 * 1024;
+const MIN_KEPT_COUNT = 2;
+
+export type BackupReason = (typeof BACKUP_REASONS)[number];
+
+export type AutomaticBackup = {
+  fileName: string;
+  byteCount: number;
+  reason: BackupReason;
+  createdAt: Timestamp;
+  workoutCount: number;
+  /** Empty if there is no workout. */
+  lastWorkoutDate: LocalDate;
+};
+
+type BackupRequest = { diary: Diary; settings: Settings; reason: BackupReason; now: Timestamp };
+
+/** Newest first. Everything that it returns comes from file names, so no file is read. */
+export async function listAutomaticBackups(files: BackupFileService): Promise<AutomaticBackup[]> {
+  const backups = (await files.listFiles()).flatMap(({ name: fileName, byteCount }) => {
+    const [, prefix, createdAt, workoutCount, lastWorkoutDate = ''] =
+      /^([a-z]+)_(\d+)_(\d+)_([\d-]*)\.json$/.exec(fileName) ?? [];
+    const reason = BACKUP_REASONS.find(candidate => candidate === prefix);
+    if (!reason) return [];
+    return {
+      fileName,
+      byteCount,
+      reason,
+      createdAt: Number(createdAt),
+      workoutCount: Number(workoutCount),
+      lastWorkoutDate,
+    };
+  });
+  return backups.sort((first, second) => second.createdAt - first.createdAt);
+}
+
+function shouldKeepBackup(
+  backup: AutomaticBackup,
+  newerBackups: readonly AutomaticBackup[],
+): boolean {
+  const totalByteCount = newerBackups.reduce(
+    (sum, { byteCount }) => sum + byteCount,
+    backup.byteCount,
+  );
+  if (totalByteCount > MAX_TOTAL_BYTE_COUNT && newerBackups.length >= MIN_KEPT_COUNT) return false;
+
+  const dailyBackups = newerBackups.filter(({ reason }) => reason === 'daily');
+  if (backup.reason !== 'daily') return newerBackups.length - dailyBackups.length < MAX_OTHER_COUNT;
+  const isSuperseded = dailyBackups.some(daily => daily.lastWorkoutDate === backup.lastWorkoutDate);
+  return !isSuperseded && dailyBackups.length < MAX_DAILY_COUNT;
+}
+
+/** Writes a backup, and only then deletes those that it makes surplus. */
+export async function writeAutomaticBackup(
+  files: BackupFileService,
+  { diary, settings, reason, now }: BackupRequest,
+): Promise<void> {
+  const { workoutDates } = diary;
+  const fileName = `${reason}_${now}_${workoutDates.length}_${workoutDates.at(-1) ?? ''}.json`;
+  await files.writeFile(fileName, encodeSnapshot({ rows: listVisibleRows(diary), settings }));
+
+  // The new file is always kept, even if a clock that was set back makes it look old.
+  const backups = await listAutomaticBackups(files);
+  const keptBackups = backups.filter(backup => backup.fileName === fileName);
+  for (const backup of backups.filter(candidate => candidate.fileName !== fileName)) {
+    if (shouldKeepBackup(backup, keptBackups)) keptBackups.push(backup);
+    else await files.deleteFile(backup.fileName);
+  }
+}
