@@ -1,0 +1,32 @@
+import type { bodyParts as english } from '../en/bodyParts';
+import type { Translation } from '../Translation';
+
+export const bodyParts: Translation<typeof english> = {
+  addBodyPart: 'Körperpartie hinzufügen',
+  newBodyPart: 'Neue Körperpartie',
+  newBodyPartAction: 'Neue Körperpartie …',
+  renameBodyPart: 'Körperpartie umbenennen',
+  emptyTitle: 'Noch keine Körperpartien',
+  emptyMessage: 'Körperpartien wie Brust oder Beine ordnen deine Übungen und zeigen, was dran ist.',
+  startWithCommon: 'Mit gängigen Übungen starten',
+  addCommon: 'Gängige Übungen hinzufügen',
+  commonAdded_one: '{{count, number}} Übung hinzugefügt',
+  commonAdded_other: '{{count, number}} Übungen hinzugefügt',
+  noCommonMissing: 'Du hast schon alle gängigen Übungen.',
+  deleteTitle_one: '{{name}} samt einer Übung löschen?',
+  deleteTitle_other: '{{name}} samt {{count, number}} Übungen löschen?',
+  deleteMessage: 'Was du eingetragen hast, bleibt im Verlauf und in den Diagrammen.',
+  restored: '{{name}} ist wieder da, samt Verlauf.',
+  noExercisesTitle: 'Noch keine Übungen',
+  noExercisesMessage: 'Füge die Kraft- oder Ausdauerübungen für diese Körperpartie hinzu.',
+  newExerciseTitle: 'Neue Übung für {{name}}',
+  exerciseType: 'Art',
+  renameExercise: 'Übung umbenennen',
+  move: 'In andere Körperpartie verschieben',
+  chooseBodyPart: 'Körperpartie für {{name}}',
+  moved: '{{name}} nach {{bodyPart}} verschoben',
+  markBarbell: 'Als Langhantelübung markieren',
+  unmarkBarbell: 'Nicht mehr als Langhantelübung markieren',
+  barbellOn: '{{name}} zeigt jetzt die Scheiben pro Seite.',
+  barbellOff: '{{name}} zeigt keine Scheiben mehr.',
+};

@@ -1,0 +1,35 @@
+import type { graphs as english } from '../en/graphs';
+import type { Translation } from '../Translation';
+
+export const graphs: Translation<typeof english> = {
+  chooseGraph: 'Diagramm wählen',
+  noMatch: 'Keine Übung mit Verlauf passt zu deiner Suche.',
+  emptyTitle: 'Noch nichts zu zeigen',
+  emptyMessage: 'Jede Übung, die du einträgst, bekommt ein Diagramm ihres Fortschritts.',
+  logWorkout: 'Training eintragen',
+  metric: 'Kennzahl',
+  range: 'Zeitraum',
+  ranges: {
+    oneMonth: '1M',
+    threeMonths: '3M',
+    oneYear: '1J',
+    all: 'Alle',
+  },
+  emptyRange: 'Nichts in diesem Zeitraum. Wähle einen längeren.',
+  emptyMetric: 'Keine Einheit hat diese Kennzahl. Wähle oben eine andere.',
+  rangeChange: '{{change}} in {{range}}',
+  overallChange: '{{change}} insgesamt',
+  previousPoint: 'Vorheriger Punkt',
+  nextPoint: 'Nächster Punkt',
+  records: 'Rekorde',
+  weeklySets: 'Sätze pro Woche',
+  weeklySetsCaption: 'Je Körperpartie, ohne Warm-ups',
+  weeklySetsHelp: 'Jeder Balken ist eine Woche. Der orange ist diese Woche, seit {{day}}.',
+  weeklyCounts: 'Sätze pro Woche, älteste zuerst: {{counts}}',
+  setsThisWeek: '{{setCount, number}} diese Woche',
+  usualSets: 'sonst {{average}}',
+  bodyWeightCaption: 'Mit 7-Tage-Schnitt',
+  weekAverage: '7-Tage-Schnitt {{weight}}',
+  noBodyWeightTitle: 'Noch kein Körpergewicht',
+  noBodyWeightMessage: 'Trage einen Wert pro Tag ein, um den Trend zu sehen.',
+};

@@ -1,0 +1,51 @@
+import type { settings as english } from '../en/settings';
+import type { Translation } from '../Translation';
+
+export const settings: Translation<typeof english> = {
+  training: 'Training',
+  defaultUnit: 'Standardeinheit',
+  keepAwake: 'Bildschirm anlassen',
+  barAndPlates: 'Stange und Scheiben',
+  unit: 'Einheit',
+  bar: 'Stange',
+  plate: 'Scheibe',
+  plates: 'Scheiben',
+  addPlate: 'Scheibe hinzufügen',
+  platesHelp:
+    'Bei Langhantelübungen siehst du beim Eintragen die Scheiben pro Seite. Markiere eine Übung dafür in ihrem Menü unter Körperpartien.',
+  autoStartTimer: 'Automatisch starten',
+  sound: 'Ton',
+  vibrate: 'Vibration',
+  exactAlarms: 'Pünktliche Signale',
+  exactAlarmsCaption: 'Erlaube „Wecker und Erinnerungen“ für Chalkmark',
+  restLength: 'Pausenlänge',
+  addPreset: 'Zeit hinzufügen',
+  presetsHelp: 'Jede Übung merkt sich die Zeit, die du zuletzt im Timer für sie gewählt hast.',
+  removeValue: '{{value}} entfernen',
+  listFull:
+    'Die Liste fasst bis zu {{maxCount, number}} Einträge. Entferne einen, um einen neuen hinzuzufügen.',
+  yourData: 'Deine Daten',
+  export: 'Exportieren',
+  neverExported: 'Noch nicht exportiert',
+  lastExport: 'Zuletzt gestartet: {{time}}',
+  exportJson: 'Sicherung (JSON)',
+  exportJsonCaption: 'Alles, zum Wiederherstellen in Chalkmark',
+  exportCsv: 'Tabelle (CSV)',
+  exportCsvCaption: 'Eine Zeile pro Satz oder Ausdauereintrag',
+  exportFailed: 'Der Export ist fehlgeschlagen. Gib Speicher frei und versuche es erneut.',
+  deleteAll: 'Alle Daten löschen',
+  deleteAllTitle: 'Alle Daten löschen?',
+  deleteAllMessage:
+    'Alle Trainings, Übungen, Einstellungen und automatischen Sicherungen auf diesem Handy werden gelöscht. Das lässt sich nicht rückgängig machen.',
+  exportFirst: 'Erst eine Sicherung exportieren',
+  appearance: 'Darstellung',
+  theme: 'Design',
+  language: 'Sprache',
+  options: {
+    system: 'System',
+    light: 'Hell',
+    dark: 'Dunkel',
+    en: 'English',
+    de: 'Deutsch',
+  },
+};

@@ -1,0 +1,26 @@
+export const history = {
+  monthWorkoutCount_one: '{{count, number}} workout in {{month}}',
+  monthWorkoutCount_other: '{{count, number}} workouts in {{month}}',
+  previous: {
+    month: 'Previous month',
+    year: 'Previous year',
+  },
+  next: {
+    month: 'Next month',
+    year: 'Next year',
+  },
+  chooseMonth: 'Choose a month',
+  trainingDay: '{{day}}, training day',
+  noWorkout: 'No workout on this day',
+  addWorkout: 'Add a workout',
+  repeatToday: 'Repeat today',
+  move: 'Move to another day',
+  moved: 'Workout moved to {{day}}',
+  mergeTitle: 'Merge the two workouts?',
+  mergeMessage: '{{day}} already has a workout. This one’s sets and note will be added to it.',
+  merge: 'Merge',
+  workoutDeleted: 'Workout deleted',
+  noSessionsTitle: 'No sessions yet',
+  noSessionsMessage: 'Every session of this exercise will be listed here, newest first.',
+  logFirstSession: 'Log the first one',
+} as const;

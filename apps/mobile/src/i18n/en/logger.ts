@@ -1,0 +1,26 @@
+export const logger = {
+  addSet: 'Add set',
+  exerciseHistory: 'Exercise History',
+  lastTime: 'Last time',
+  useValues: 'Use {{values}}',
+  firstSession:
+    'Your first time. Enter the weight and reps below, or leave the weight empty for a bodyweight set.',
+  firstCardioSession:
+    'Your first time. Enter the duration below. Distance and calories are optional.',
+  oneRepMax: '1RM {{weight}}',
+  editHint: 'Edit or delete',
+  setDeleted: 'Set deleted',
+  cardioLogDeleted: 'Cardio log deleted',
+  moreFields: 'Warm-up, RPE',
+  rpe: 'RPE',
+  minutes: 'Minutes',
+  seconds: 'Seconds',
+  platesPerSide: 'Per side: {{plates}}',
+  emptyBar: 'Just the bar',
+  cannotLoad: 'Can’t be loaded exactly. Try {{weight}}',
+  repsForRecord_one: '{{count, number}} rep for a record',
+  repsForRecord_other: '{{count, number}} reps for a record',
+  addNote: 'Add an exercise note',
+  editNote: 'Edit the exercise note',
+  notePlaceholder: 'Seat height, grip… Shown every time.',
+} as const;

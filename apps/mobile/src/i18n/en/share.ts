@@ -1,0 +1,9 @@
+export const share = {
+  saveImage: 'Save image',
+  saved: 'Image saved to your photos',
+  denied:
+    'Chalkmark isn’t allowed to add to your photos. Allow it in the system settings, or use Share.',
+  failed: 'The image couldn’t be made. Try again.',
+  totalVolume: 'Total volume',
+  totalTime: 'Total time',
+} as const;

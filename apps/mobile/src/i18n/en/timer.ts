@@ -1,0 +1,20 @@
+export const timer = {
+  restTimer: 'Rest Timer',
+  title: 'Rest',
+  restSuffix: 'rest',
+  pausedSuffix: 'paused',
+  ofTotal: 'of {{total}}',
+  done: 'Rest done',
+  alertBody: 'Time for your next set.',
+  upNext: 'Up next',
+  presets: 'Presets',
+  start: 'Start',
+  pause: 'Pause',
+  resume: 'Resume',
+  reset: 'Reset',
+  stop: 'Stop',
+  adjustLabel: '{{seconds}} s',
+  notificationHint: 'Notifications are off, so the timer only rings while Chalkmark is open.',
+  exactAlarmHint:
+    'Allow “Alarms & reminders”, or the alert may come late while your phone is locked.',
+} as const;
