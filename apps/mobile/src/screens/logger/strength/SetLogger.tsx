@@ -1,0 +1,96 @@
+import { Text } from '@chalkmark/ui';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { editSet } from '@/domain/edits/logs';
+import type { Exercise, LocalDate, SetValues, WithId } from '@/domain/model';
+import { suggestNextSet } from '@/domain/nextSet';
+import { findRecordSetIds } from '@/domain/records';
+import { useFormatters } from '@/formatting/FormattersContext';
+import { useDiary, useDiaryActions } from '@/stores/diaryHooks';
+import { useSettings } from '@/stores/settingsHooks';
+
+import { useEntryLogs } from '../useEntryLogs';
+import { createSetFields, parseSetFields } from './setFields';
+import { SetHints } from './SetHints';
+import { SetInputs } from './SetInputs';
+import { StrengthSetRow } from './StrengthSetRow';
+import { useLogSet } from './useLogSet';
+import { LastSession } from '../LastSession';
+import { LogFormFooter } from '../LogFormFooter';
+import { LogList } from '../LogList';
+import { useLogForm } from '../useLogForm';
+
+export function SetLogger({ date, exercise }: { date: LocalDate; exercise: Exercise }): ReactNode {
+  const { t } = useTranslation();
+  const { formatInput, describeSets } = useFormatters();
+  const { defaultUnit } = useSettings();
+  const { applyEdit } = useDiaryActions();
+  const entryKey = { date, exerciseId: exercise.id };
+  const entryLogs = useEntryLogs(entryKey);
+  const { session, draft, lastSession } = entryLogs;
+  const diary = useDiary();
+
+  const form = useLogForm({
+    suggestedFields: createSetFields(suggestNextSet(entryLogs, defaultUnit), formatInput),
+    createFields: (set: SetValues) => createSetFields(set, formatInput),
+    parseFields: parseSetFields,
+    onAdd: useLogSet(date, exercise),
+    onEdit: set => applyEdit(context => editSet(context, set)),
+    deletedMessage: t('logger.setDeleted'),
+  });
+  const { editedLogId, loadValues, toggleEditing, removeLog } = form;
+  const recordSetIds = findRecordSetIds(diary, exercise.id);
+  const loggedCount = session?.sets.length ?? 0;
+
+  const renderRow = (set: WithId<SetValues>, index: number): ReactNode => (
+    <StrengthSetRow
+      key={set.id}
+      set={set}
+      ordinal={index + 1}
+      isPlanned={index >= loggedCount}
+      isRecord={recordSetIds.has(set.id)}
+      isEdited={set.id === editedLogId}
+      onPress={toggleEditing}
+      onDelete={removeLog}
+    />
+  );
+
+  return (
+    <>
+      <LogList
+        exercise={exercise}
+        lastSession={
+          lastSession ? (
+            <LastSession
+              date={lastSession.date}
+              logs={lastSession.sets}
+              describeLogs={describeSets}
+              onLoad={set => loadValues({ ...set, rpe: undefined })}
+            />
+          ) : (
+            !session && (
+              <Text tone="quiet" className="px-1">
+                {t('logger.firstSession')}
+              </Text>
+            )
+          )
+        }
+        loggedRows={session?.sets.map(renderRow)}
+        plannedRows={draft?.sets.map((set, index) => renderRow(set, loggedCount + index))}
+      />
+      <LogFormFooter entryKey={entryKey} form={form} addLabel={t('logger.addSet')}>
+        <SetInputs form={form}>
+          {form.values && (
+            <SetHints
+              date={date}
+              exercise={exercise}
+              set={form.values}
+              isNewSet={editedLogId === null}
+            />
+          )}
+        </SetInputs>
+      </LogFormFooter>
+    </>
+  );
+}
