@@ -1,0 +1,27 @@
+const TARGET_SECTION_COUNT = 4;
+const STEP_MULTIPLIERS = [1, 2, 5, 10];
+
+export type ValueAxis = { min: number; max: number; ticks: number[] };
+
+/** An axis that holds all `values`, with ticks at round multiples of `minStep`. */
+export function createValueAxis(values: readonly number[], minStep: number): ValueAxis {
+  const lowest = Math.min(...values);
+  const highest = Math.max(...values);
+  const roughStep = Math.max(1, (highest - lowest) / minStep / TARGET_SECTION_COUNT);
+  const magnitude = 10 ** Math.floor(Math.log10(roughStep));
+  const multiplier = STEP_MULTIPLIERS.find(candidate => candidate * magnitude >= roughStep) ?? 10;
+  const step = multiplier * magnitude * minStep;
+
+  // Equal values would otherwise give an axis without height.
+  const paddingStepCount = lowest === highest ? 1 : 0;
+  const firstTickIndex = Math.max(0, Math.floor(lowest / step) - paddingStepCount);
+  const lastTickIndex = Math.ceil(highest / step) + paddingStepCount;
+  return {
+    min: firstTickIndex * step,
+    max: lastTickIndex * step,
+    ticks: Array.from(
+      { length: lastTickIndex - firstTickIndex + 1 },
+      (_, index) => (firstTickIndex + index) * step,
+    ),
+  };
+}

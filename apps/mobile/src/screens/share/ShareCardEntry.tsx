@@ -1,0 +1,54 @@
+import { Text } from '@chalkmark/ui';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Session, StrengthSet } from '@/domain/model';
+import { useFormatters } from '@/formatting/FormattersContext';
+
+type ShareCardEntryProps = {
+  name: string;
+  session: Session;
+  records: readonly StrengthSet[];
+  /** A line for each set, and not one for the whole exercise. */
+  isItemized: boolean;
+};
+
+export function ShareCardEntry({
+  name,
+  session,
+  records,
+  isItemized,
+}: ShareCardEntryProps): ReactNode {
+  const { t } = useTranslation();
+  const { describeSet, describeLogs } = useFormatters();
+  const recordLabel = (
+    <Text variant="strong" tone="emphasis">
+      {t('common.record')}
+    </Text>
+  );
+
+  return (
+    <View className="gap-0.5 border-t border-panel-control pt-3">
+      <View className="flex-row flex-wrap items-baseline gap-x-2">
+        <Text variant="heading">{name}</Text>
+        {!isItemized && session.sets.some(set => records.includes(set)) && recordLabel}
+      </View>
+      {isItemized ? (
+        session.sets.map(set => (
+          <View key={set.id} className="flex-row flex-wrap gap-x-2">
+            <Text tone="quiet">{describeSet(set)}</Text>
+            {set.assisted && (
+              <Text variant="strong" tone="quiet">
+                {t('common.assistedBadge')}
+              </Text>
+            )}
+            {records.includes(set) && recordLabel}
+          </View>
+        ))
+      ) : (
+        <Text tone="quiet">{describeLogs(session)}</Text>
+      )}
+    </View>
+  );
+}
