@@ -1,0 +1,32 @@
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { isDiaryEmpty } from '@/domain/diary/queries';
+import { useStores } from '@/stores/StoresContext';
+
+import { RecoveryScreen } from './RecoveryScreen';
+import { useAutomaticBackups } from './useAutomaticBackups';
+
+/** Offers the backups in place of its children if the store is damaged, or empty despite a backup. */
+export function RecoveryGate({ children }: PropsWithChildren): ReactNode {
+  const { database, storageStatusStore } = useStores();
+  const isDamaged = useStore(storageStatusStore, status => status.isDamaged);
+  const [isEmptyLaunch, setIsEmptyLaunch] = useState(() => isDiaryEmpty(database.getDiary()));
+  const { status, backups } = useAutomaticBackups();
+
+  function continueWithoutRestoring(): void {
+    if (isDamaged) database.acceptDamage();
+    storageStatusStore.setState({ isDamaged: false });
+    setIsEmptyLaunch(false);
+  }
+
+  if (!isDamaged && !(isEmptyLaunch && backups.length > 0)) return children;
+  if (status === 'loading') return null;
+  return (
+    <RecoveryScreen
+      cause={isDamaged ? 'damaged' : 'empty'}
+      backups={backups}
+      onContinue={continueWithoutRestoring}
+    />
+  );
+}
