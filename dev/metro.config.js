@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('@chalkmark/mobile/createMetroConfig');
+
+module.exports = createMetroConfig(__dirname);
