@@ -30,6 +30,12 @@ function createPhoneProject(displayName, { watchPlugins, ...preset }) {
       ...preset.transform,
       '\\.[jt]sx?$': [transformer, { ...options, caller }],
     },
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      // Metro follows this folder's `react-native` field. Jest's choice has no compiled worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable/index.ts',
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')}))`,
       ...preset.transformIgnorePatterns.slice(1),

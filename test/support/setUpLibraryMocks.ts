@@ -1,1 +1,36 @@
 import 'react-native-gesture-handler/jestSetup';
+
+import { readFileSync } from 'node:fs';
+import { setUpTests } from 'react-native-reanimated';
+import { Uniwind } from 'uniwind';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+// The test renderer has no layout, so FlashList is given a phone-sized viewport.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+}));
+
+setUpTests();
+
+// Jest compiles no CSS, so the colour variables are read from the theme's source.
+const themeCss = readFileSync(require.resolve('@chalkmark/ui/theme/colors.css'), 'utf8');
+const colorMatches = [...themeCss.matchAll(/(--color-[\w-]+): (#\w+)/g)];
+const colors = {
+  ...Object.fromEntries(colorMatches.map(([, name, value]) => [name, value])),
+  '--color-accent': '#000000',
+  '--color-accent-foreground': '#000000',
+  '--color-default': '#000000',
+  '--theme': 'default',
+};
+Uniwind.updateCSSVariables('light', colors);
+Uniwind.updateCSSVariables('dark', colors);
