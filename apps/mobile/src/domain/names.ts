@@ -3,15 +3,19 @@ export type NameError =
   | { type: 'tooLong'; maxLength: number }
   | { type: 'duplicate'; existingName: string };
 
+/** Soft hyphens, zero-width spaces and direction marks, which pasted text often contains. */
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
+
 /** The form in which a name is stored. */
 export function cleanName(text: string): string {
-  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
+  return text.replace(INVISIBLE_CHARACTERS, '').normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
 /** Two names are the same name if their keys are equal. */
 export function getNameKey(name: string): string {
   // Upper case, because it also equates "ß" with "SS" and both forms of the Greek sigma.
-  return cleanName(name).normalize('NFKC').toLowerCase().toUpperCase();
+  // Case mapping can decompose a letter, so the result is normalised again.
+  return cleanName(name).normalize('NFKC').toLowerCase().toUpperCase().normalize('NFC');
 }
 
 /** Counts code points, so that an emoji is not two characters. */

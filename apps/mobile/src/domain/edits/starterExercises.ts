@@ -1,6 +1,13 @@
-import { CATALOG, type CatalogLanguage, type CatalogName } from '../catalog';
+import {
+  CATALOG,
+  type CatalogBodyPart,
+  type CatalogExercise,
+  type CatalogLanguage,
+  type CatalogName,
+} from '../catalog';
 import type { DiaryChange, RowChange } from '../diary/change';
 import { listActiveBodyParts, listActiveExercises } from '../diary/queries';
+import type { Exercise } from '../model';
 import { findByName } from '../names';
 import { addBodyPart } from './bodyParts';
 import type { EditContext } from './edit';
@@ -14,6 +21,17 @@ function findByCatalogName<Row extends { name: string }>(
   return findByName(rows, catalogName.en) ?? findByName(rows, catalogName.de);
 }
 
+function listMissingExercises(
+  catalogBodyPart: CatalogBodyPart,
+  exercises: readonly Exercise[],
+): CatalogExercise[] {
+  return catalogBodyPart.exercises.filter(candidate => !findByCatalogName(exercises, candidate));
+}
+
+function listWrittenExercises(change: DiaryChange): Exercise[] {
+  return change.flatMap(({ collection, row }) => (collection === 'exercises' && row ? row : []));
+}
+
 /** Adds the catalog's exercises that the diary lacks, and the body parts that they need. */
 export function addStarterExercises(
   context: EditContext,
@@ -21,26 +39,24 @@ export function addStarterExercises(
 ): { change: DiaryChange; addedExerciseCount: number } {
   const bodyParts = listActiveBodyParts(context.diary);
   const exercises = bodyParts.flatMap(bodyPart => listActiveExercises(context.diary, bodyPart.id));
-  const change: RowChange[] = [];
-  let addedExerciseCount = 0;
+  const targets = Object.values(CATALOG)
+    .filter(catalogBodyPart => listMissingExercises(catalogBodyPart, exercises).length > 0)
+    .map((catalogBodyPart, index) => {
+      const bodyPart = findByCatalogName(bodyParts, catalogBodyPart);
+      return bodyPart
+        ? { catalogBodyPart, bodyPart, change: [] }
+        : { catalogBodyPart, ...addBodyPart(context, catalogBodyPart[language], index) };
+    });
 
-  Object.values(CATALOG).forEach((catalogBodyPart, index) => {
-    const missingExercises = catalogBodyPart.exercises.filter(
-      catalogExercise => !findByCatalogName(exercises, catalogExercise),
-    );
-    if (missingExercises.length === 0) return;
+  const change: RowChange[] = targets.flatMap(target => target.change);
+  // A restored body part brings its exercises back, so those are no longer missing.
+  exercises.push(...listWrittenExercises(change));
 
-    let bodyPart = findByCatalogName(bodyParts, catalogBodyPart);
-    if (!bodyPart) {
-      const addition = addBodyPart(context, catalogBodyPart[language], index);
-      change.push(...addition.change);
-      bodyPart = addition.bodyPart;
-    }
+  for (const { catalogBodyPart, bodyPart } of targets) {
     const type = catalogBodyPart === CATALOG.cardio ? 'cardio' : 'strength';
-    for (const { barbell, [language]: name } of missingExercises) {
+    for (const { barbell, [language]: name } of listMissingExercises(catalogBodyPart, exercises)) {
       change.push(...addExercise(context, { bodyPartId: bodyPart.id, name, type, barbell }).change);
     }
-    addedExerciseCount += missingExercises.length;
-  });
-  return { change, addedExerciseCount };
+  }
+  return { change, addedExerciseCount: listWrittenExercises(change).length };
 }
