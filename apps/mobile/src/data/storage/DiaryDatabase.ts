@@ -1,6 +1,7 @@
 import { putAllRows, type DiaryChange } from '@/domain/diary/change';
 import { applyChange, type Diary } from '@/domain/diary/diary';
 import { countOrphans } from '@/domain/diary/orphans';
+import { reconcileDrafts } from '@/domain/drafts';
 import type { DiaryRows } from '@/domain/model';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import type { KeyValueStorage } from '@/services/storage';
@@ -22,7 +23,8 @@ const FOLD_THRESHOLD_CHARACTERS = 14_000;
 /**
  * The diary in memory and its persistence. Storage has no transactions, so every action is one
  * write of the `pending` key, which is later folded into the collections.
- * Methods that write return false on failure and do not throw.
+ * Methods that write return false on failure and do not throw. After a restore or an erase mark
+ * they all fail, because what this instance holds is obsolete.
  */
 export class DiaryDatabase {
   /** The values at the time of opening. */
@@ -42,11 +44,16 @@ export class DiaryDatabase {
     this.writer = new StorageWriter(storage, corruptKeys);
     this.diary = diary;
     this.pending = pending;
-    this.initialValues = values;
     this.isDamaged =
       corruptKeys.length > 0 ||
       values.damage.hasCorruptValue ||
       countOrphans(diary) > values.damage.acceptedOrphanCount;
+
+    const drafts = reconcileDrafts(diary, values.drafts);
+    this.initialValues = { ...values, drafts };
+    // A stale planned log that stayed in storage would return once its logged row is deleted.
+    const hasStaleDraft = values.drafts.some(draft => !drafts.includes(draft));
+    if (hasStaleDraft && !this.isDamaged) this.stageValue('drafts', drafts);
   }
 
   getDiary(): Diary {
@@ -103,28 +110,43 @@ export class DiaryDatabase {
       ...EMPTY_PENDING,
       replaceMark: { reason: 'restore', settings },
     };
-    return this.commitPending(addPendingChange(markedPending, putAllRows(rows)));
+    const pending = addPendingChange(markedPending, putAllRows(rows));
+    // A launch that finishes the restore does not read the old values, so it cannot copy them.
+    const isStored = this.commitPending(pending, this.createCorruptKeyDeletions());
+    if (isStored) this.writer.close();
+    return isStored;
   }
 
   /** The first step of deleting all data. On success, reopen the database to continue. */
   markForErase(): boolean {
     const replaceMark = { reason: 'erase', settings: DEFAULT_SETTINGS } as const;
-    return this.writer.writeInOrder([createPendingWrite({ ...EMPTY_PENDING, replaceMark })]);
+    const markWrite = createPendingWrite({ ...EMPTY_PENDING, replaceMark });
+    const isStored = this.writer.writeInOrder([markWrite]);
+    if (isStored) this.writer.close();
+    return isStored;
   }
 
   /** Records that the user continues with what is left. The copies of corrupt values stay. */
   acceptDamage(): boolean {
     const damage = { hasCorruptValue: false, acceptedOrphanCount: countOrphans(this.diary) };
     return this.writer.writeInOrder([
-      ...this.writer.listCorruptKeys().map(key => ({ key, text: undefined })),
+      ...this.createCorruptKeyDeletions(),
       createValueWrite('damage', damage),
     ]);
   }
 
-  private commitPending(pending: Pending): boolean {
-    const result = this.writer.writeOrRollBack(createFoldWrites(this.diary, pending));
+  private createCorruptKeyDeletions(): StorageWrite[] {
+    return this.writer.listCorruptKeys().map(key => ({ key, text: undefined }));
+  }
+
+  private commitPending(pending: Pending, leadingWrites: readonly StorageWrite[] = []): boolean {
+    const writes = [...leadingWrites, ...createFoldWrites(this.diary, pending)];
+    const result = this.writer.writeOrRollBack(writes);
     if (result === 'rolledBack') return false;
-    // The rollback restores the `pending` key last. If it failed, the whole change is stored.
+    // If a failed rollback left the new `pending` key in place, the whole change is stored.
+    if (result === 'rollbackFailed' && !this.writer.isStored(createPendingWrite(pending))) {
+      return false;
+    }
     this.pending = result === 'written' ? EMPTY_PENDING : pending;
     this.hasStagedChange = false;
     return true;

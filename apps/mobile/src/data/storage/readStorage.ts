@@ -1,6 +1,5 @@
 import { putRows } from '@/domain/diary/change';
 import { applyChange, createEmptyDiary, type Diary } from '@/domain/diary/diary';
-import { reconcileDrafts } from '@/domain/drafts';
 import { COLLECTION_NAMES } from '@/domain/model';
 import type { KeyValueStorage } from '@/services/storage';
 
@@ -55,7 +54,7 @@ export function readStorage(storage: KeyValueStorage): StorageContents {
     : {
         installState,
         settings: readValue('settings'),
-        drafts: reconcileDrafts(diary, readValue('drafts')),
+        drafts: readValue('drafts'),
         timer: readValue('timer'),
         damage: readValue('damage'),
       };

@@ -10,7 +10,7 @@ import { DEFAULT_VALUES, type StoredValues, type ValueKey } from './values';
 export type StorageKey = CollectionName | ValueKey | 'pending';
 
 /** An undefined `text` deletes the key. */
-export type StorageWrite = { key: StorageKey; text: string | undefined };
+export type StorageWrite = { key: StorageKey | `corrupt.${StorageKey}`; text: string | undefined };
 
 export function createValueWrite<Key extends ValueKey>(
   key: Key,
