@@ -18,7 +18,9 @@ export function isJsonText(text: string): boolean {
 function parseValue<Value>(schema: ZodType<Value>, value: unknown, path: string): Value {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
-  throw new BackupError('invalidValue', [path, ...(result.error.issues[0]?.path ?? [])].join('.'));
+  const keys = result.error.issues[0]?.path ?? [];
+  const segments = keys.map(key => (typeof key === 'number' ? `[${key}]` : `.${String(key)}`));
+  throw new BackupError('invalidValue', path + segments.join(''));
 }
 
 function parseJson(text: string): unknown {

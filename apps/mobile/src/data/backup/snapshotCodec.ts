@@ -3,7 +3,9 @@
 
 import { COLLECTION_NAMES, type DiaryRows, type EntryChild, type Id } from '@/domain/model';
 
+import { assertIntegrity } from './assertIntegrity';
 import { BackupError, type Backup } from './backup';
+import { decodeUtf8 } from '../import/decodeUtf8';
 import { decodeRows, encodeRows } from '../storage/collectionCodecs';
 import { NewerFormatError, parseEnvelope, serializeEnvelope } from '../storage/envelope';
 import { isRecord, requireShape } from '../storage/shapeChecks';
@@ -37,11 +39,13 @@ export function encodeSnapshot({ rows, settings }: Backup): Uint8Array {
 /** Throws `BackupError`. */
 export function decodeSnapshot(bytes: Uint8Array, createId: () => Id): Backup {
   try {
-    const envelopeData = parseEnvelope(new TextDecoder().decode(bytes));
+    const envelopeData = parseEnvelope(decodeUtf8(bytes));
     const data = requireShape<Record<string, unknown>>(envelopeData, isRecord);
     const collections = COLLECTION_NAMES.map(name => [name, decodeRows(name, data[name])]);
+    const rows = Object.fromEntries(collections) as DiaryRows;
+    assertIntegrity(rows);
     return {
-      rows: replaceEntryAndLogIds(Object.fromEntries(collections) as DiaryRows, createId),
+      rows: replaceEntryAndLogIds(rows, createId),
       settings: decodeValue('settings', data.settings),
     };
   } catch (error) {
