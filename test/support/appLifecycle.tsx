@@ -33,6 +33,16 @@ export async function advanceTime(milliseconds: number) {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
 
+/** Sets the clock without firing a timer. */
+export function setLocalTime(localTime: string) {
+  jest.setSystemTime(new Date(localTime));
+}
+
+/** Lets the work that waits for an idle moment, such as the daily backup, run. */
+export function waitForIdleTasks() {
+  return advanceTime(5000);
+}
+
 export async function renderApp(services: FakeServices) {
   render(<App services={services} />);
   await advanceTime(0);
@@ -43,12 +53,13 @@ export function launchApp(builder?: DiaryBuilder) {
   return renderApp(createServices(builder));
 }
 
-/** Kills the app without a chance to write, and launches it on the same storage. */
+/** Kills the app without a chance to write, and launches it on the same phone. */
 export async function restartApp(services: FakeServices) {
+  const { alerts, backupFiles } = services;
   const storage = new MemoryStorage(services.storage.createSnapshot());
   screen.unmount();
   toast.dismiss();
-  return renderApp({ ...createFakeServices(storage), backupFiles: services.backupFiles });
+  return renderApp({ ...createFakeServices(storage), alerts, backupFiles });
 }
 
 async function setAppState(state: 'active' | 'background') {
@@ -62,6 +73,11 @@ export function moveToBackground() {
 
 /** Resumes at `localTime`. As on a phone, no timer has fired in the meantime. */
 export function resumeAt(localTime: string) {
-  jest.setSystemTime(new Date(localTime));
+  setLocalTime(localTime);
   return setAppState('active');
+}
+
+export async function suspendUntil(localTime: string) {
+  await moveToBackground();
+  await resumeAt(localTime);
 }

@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import './consoleGuard';
 
 import { readFileSync } from 'node:fs';
 import { setUpTests } from 'react-native-reanimated';

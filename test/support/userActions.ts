@@ -1,6 +1,8 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { advanceTime } from './appLifecycle';
+import { advanceTime, launchApp } from './appLifecycle';
+import { createGymDiary } from './diaries';
+import { describeElement, getLogRows } from './screenQueries';
 
 type Name = string | RegExp;
 
@@ -35,22 +37,46 @@ export function waitForTask() {
   return advanceTime(200);
 }
 
-export async function openDrawerItem(name: string) {
-  await pressButton('Open menu');
+export async function openDrawerItem(name: string, menuLabel = 'Open menu') {
+  await pressButton(menuLabel);
   // The drawer unhides its items through animated props, which the test renderer does not apply.
   const menu = within(screen.root.findByProps({ role: 'navigation' }));
   await pressElement(menu.getByText(name, { includeHiddenElements: true }));
 }
 
-export async function saveName(name: string) {
-  fillField('Name', name);
+export async function saveField(label: string, text: string) {
+  fillField(label, text);
   await pressButton('Save');
+}
+
+export function saveName(name: string) {
+  return saveField('Name', name);
 }
 
 export async function openLogger(exerciseName: string) {
   await pressButton('Add exercise');
   fillField('Search', exerciseName);
   await pressButton(exerciseName);
+}
+
+export async function launchLogger(exerciseName: string, builder = createGymDiary()) {
+  const services = await launchApp(builder);
+  await openLogger(exerciseName);
+  return services;
+}
+
+export async function launchDrawerItem(name: string, builder = createGymDiary()) {
+  const services = await launchApp(builder);
+  await openDrawerItem(name);
+  return services;
+}
+
+export function pressLogRow(index: number) {
+  return pressElement(getLogRows()[index]);
+}
+
+export function switchExercise(name: string) {
+  return pressElement(screen.getByRole('tab', { name }));
 }
 
 export async function logSet(weightText: string, repsText: string) {
@@ -61,7 +87,5 @@ export async function logSet(weightText: string, repsText: string) {
 
 /** The visible texts that match `pattern`, in screen order. */
 export function listTexts(pattern: RegExp) {
-  return screen
-    .queryAllByText(pattern)
-    .map(element => [element.props.children].flat().join('').replaceAll('\u00a0', ' '));
+  return screen.queryAllByText(pattern).map(describeElement);
 }
