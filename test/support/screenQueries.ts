@@ -3,7 +3,7 @@ import { screen, within } from '@testing-library/react-native';
 type Element = typeof screen.root;
 
 function normalizeSpaces(text: string) {
-  return text.replaceAll('\u00a0', ' ');
+  return text.replaceAll(/\s/g, ' ');
 }
 
 function getTextContent(node: Element | string): string {
