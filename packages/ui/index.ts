@@ -11,7 +11,6 @@ export { IconButton } from './controls/IconButton';
 export { PressTarget } from './controls/PressTarget';
 export { QuietButton } from './controls/QuietButton';
 export { SegmentedPicker } from './controls/SegmentedPicker';
-export { Toggle } from './controls/Toggle';
 export { ToggleChip } from './controls/ToggleChip';
 export { FieldError } from './forms/FieldError';
 export { NumberInput } from './forms/NumberInput';
@@ -28,10 +27,16 @@ export { Row } from './lists/Row';
 export { RowGroup, RowGroupItem } from './lists/RowGroup';
 export { SortableList } from './lists/SortableList';
 export { SwipeableRow } from './lists/SwipeableRow';
+export { ToggleRow } from './lists/ToggleRow';
 export { VirtualList } from './lists/VirtualList';
 export { Dialog, type DialogProps } from './overlays/Dialog';
-export { DIALOG_TITLE_ID, DialogHost, useDialog } from './overlays/DialogHost';
-export { showToast, ToastHost } from './overlays/toast';
+export {
+  DIALOG_TITLE_ID,
+  DialogHost,
+  useDialog,
+  useDialogBackHandler,
+} from './overlays/DialogHost';
+export { dismissAllToasts, dismissEarlierToast, showToast, ToastHost } from './overlays/toast';
 export { DarkScope, useColor } from './theme/colors';
 export { FONT_ASSETS } from './theme/fonts';
 export { UiProvider } from './UiProvider';

@@ -229,14 +229,15 @@ describe('recovery at launch', () => {
   test('continuing with a damaged diary keeps the last good backup', async () => {
     const services = await launchApp(createSquatDiary().logCardio(YESTERDAY, 'Running'));
     await waitForIdleTasks();
-    const [goodFile] = await services.backupFiles.listFiles();
     corruptSets(services);
     await restartApp(services);
     await pressButton('Continue without restoring', 'Add body weight');
     await saveField('Body weight (kg)', '81');
     await waitForIdleTasks();
 
-    expect(await services.backupFiles.listFiles()).toContainEqual(goodFile);
+    await openDrawerItem('Settings');
+    await pressTaskButton('Automatic backups', /Before data went missing/);
+    expect(screen.getByText('3 sets')).toBeOnTheScreen();
   });
 
   test('a store from a newer version asks for an update and is not written', async () => {

@@ -160,6 +160,21 @@ describe('Copy previous workout', () => {
   });
 });
 
+test('a plan that is not begun stays in its open logger past midnight', async () => {
+  await launchWithCopy();
+  await pressButton('Squat');
+  await suspendUntil('2027-01-08T00:05:00');
+
+  expect(screen.getAllByText('Planned')).toHaveLength(3);
+});
+
+test('a run of bodyweight sets names the bodyweight once', async () => {
+  const sets = [createSet(0, 12), createSet(0, 10, { assisted: true }), createSet(5, 6)];
+  await launchWithCopy(createGymDiary().logSets(YESTERDAY, 'Dip', sets));
+
+  expect(screen.getByText('Bodyweight × 12 · 10 A · 5 kg × 6')).toBeOnTheScreen();
+});
+
 describe('planned sets left from an earlier day', () => {
   test.each([
     ['Log on 7 Jan', [YESTERDAY, TODAY]],

@@ -296,7 +296,7 @@ describe('plates', () => {
   test.each([
     ['102.5', 'Per side: 25 + 15 + 1.25'],
     ['20', 'Just the bar'],
-    ['61', 'Can’t be loaded exactly. Try 60 kg'],
+    ['61', 'Can’t load exactly. Try 60 kg'],
   ])('a barbell lift at %s kg says "%s"', async (weightText, expectedHint) => {
     await launchLogger('Bench Press');
     fillField('Weight', weightText);

@@ -72,7 +72,7 @@ export function moveToBackground() {
 }
 
 /** Resumes at `localTime`. As on a phone, no timer has fired in the meantime. */
-export function resumeAt(localTime: string) {
+function resumeAt(localTime: string) {
   setLocalTime(localTime);
   return setAppState('active');
 }

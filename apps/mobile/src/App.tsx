@@ -1,5 +1,5 @@
-import { ToastHost, UiProvider } from '@chalkmark/ui';
-import { useReducer, type ReactNode } from 'react';
+import { dismissAllToasts, ToastHost, UiProvider } from '@chalkmark/ui';
+import { useState, type ReactNode } from 'react';
 
 import type { Services } from '@/services';
 
@@ -7,7 +7,13 @@ import { CrashBoundary } from './root/CrashBoundary';
 import { Launch } from './root/Launch';
 
 export function App({ services }: { services: Services }): ReactNode {
-  const [launchCount, relaunchApp] = useReducer((count: number) => count + 1, 0);
+  const [launchCount, setLaunchCount] = useState(0);
+
+  function relaunchApp(): void {
+    dismissAllToasts();
+    setLaunchCount(count => count + 1);
+  }
+
   return (
     <UiProvider>
       <CrashBoundary services={services} languageSetting="system">

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { Caption } from './Caption';
 import { Text, type Tone } from './Text';
 
+const EN_SPACE = '\u2002';
+
 type FigureProps = {
   value: string;
   unit?: string;
@@ -24,7 +26,7 @@ export function Figure({ value, unit, isLarge = false, isTabular, tone }: Figure
           tone="quiet"
           className="tracking-normal"
         >
-          {` ${unit}`}
+          {(isLarge ? EN_SPACE : ' ') + unit}
         </Text>
       )}
     </Text>

@@ -32,8 +32,6 @@ export function Button({
   const contentTone = tone ?? variantTone;
   return (
     <PressTarget
-      aria-label={label}
-      accessibilityHint={caption}
       className={`max-w-full flex-row items-center justify-center gap-2 rounded-panel px-4 py-1 ${isLarge ? 'min-h-14' : 'min-h-12'} ${surfaceClass} ${className}`}
       {...props}
     >

@@ -32,7 +32,8 @@ export function RepeatButton({ label, icon, onActivate }: RepeatButtonProps): Re
       onPress={onActivate}
       onLongPress={startRepeating}
       onPressOut={() => setIsHeld(false)}
-      className="w-12 items-center justify-center self-stretch rounded-full"
+      hitSlop={4}
+      className="w-10 items-center justify-center self-stretch rounded-full xs:w-12"
     >
       <Icon source={icon} />
     </PressTarget>

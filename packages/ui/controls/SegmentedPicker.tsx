@@ -32,7 +32,7 @@ export function SegmentedPicker<Value extends string | number>({
           aria-checked={option === value}
           hitSlop={{ top: 4, bottom: 4 }}
           onPress={() => onChange(option)}
-          className={`min-h-10 min-w-14 grow items-center justify-center rounded-full px-2 ${option === value ? 'bg-primary' : ''}`}
+          className={`min-h-10 min-w-12 grow items-center justify-center rounded-full px-1.5 xs:min-w-14 xs:px-2 ${option === value ? 'bg-primary' : ''}`}
         >
           <Text variant="smallControl" tone={option === value ? 'page' : 'primary'}>
             {getOptionLabel(option)}

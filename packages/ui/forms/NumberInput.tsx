@@ -32,7 +32,7 @@ export function NumberInput({
 }: NumberInputProps): ReactNode {
   return (
     <View
-      className={`min-h-14 max-w-full grow flex-row items-center rounded-full ${isInvalid ? 'border border-error bg-emphasis-wash' : 'bg-recess'}`}
+      className={`min-h-14 max-w-full grow-1000 flex-row items-center rounded-full ${isInvalid ? 'border border-error bg-emphasis-wash' : 'bg-recess'}`}
     >
       {leading}
       <View className="shrink grow justify-center self-stretch overflow-hidden">

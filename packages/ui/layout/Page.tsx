@@ -1,6 +1,6 @@
 import { useRef, type PropsWithChildren, type ReactNode, type Ref } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FittedScrollView } from './FittedScrollView';
@@ -36,17 +36,22 @@ export function PageContent({ className = 'gap-3', ...props }: PageContentProps)
   );
 }
 
-/** Pinned below the content. If even that overflows, its end, the main action, stays visible. */
+/** Pinned below the content. If it overflows, its end, the main action, stays visible. */
 export function PageFooter({ children }: PropsWithChildren): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const scrollToEnd = (): void => scrollViewRef.current?.scrollToEnd({ animated: false });
+  // Large text must leave room for the content, except while the user is typing into the footer.
   return (
-    <FittedScrollView
-      ref={scrollViewRef}
-      onLayout={scrollToEnd}
-      contentContainerClassName="gap-2 px-5 pt-2 pb-4"
-    >
-      {children}
-    </FittedScrollView>
+    <View className={isKeyboardVisible ? 'shrink' : 'max-h-[65%] shrink'}>
+      <FittedScrollView
+        ref={scrollViewRef}
+        onLayout={scrollToEnd}
+        onContentSizeChange={scrollToEnd}
+        contentContainerClassName="gap-2 px-5 pt-2 pb-4"
+      >
+        {children}
+      </FittedScrollView>
+    </View>
   );
 }

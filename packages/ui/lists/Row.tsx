@@ -16,6 +16,7 @@ type RowProps = PropsWithChildren<{
   /** Defaults to a chevron on a row that can be pressed and has no `action`. */
   trailingIcon?: IconSource | null;
   isExpanded?: boolean;
+  isSelected?: boolean;
   /** A control of its own, outside the area that `onPress` covers. */
   action?: ReactNode;
 }>;
@@ -29,6 +30,7 @@ export function Row({
   onPress,
   trailingIcon,
   isExpanded,
+  isSelected,
   action,
   children,
 }: RowProps): ReactNode {
@@ -60,6 +62,7 @@ export function Row({
         <PressTarget
           feedback="opacity"
           aria-expanded={isExpanded}
+          accessibilityState={{ selected: isSelected }}
           onPress={onPress}
           className={contentClass}
         >

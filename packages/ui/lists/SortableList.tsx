@@ -20,15 +20,17 @@ type SortableListProps<Item> = {
 function DragHandle(): ReactNode {
   const startDrag = useReorderableDrag();
   return (
-    <Pressable
-      aria-hidden
-      tabIndex={-1}
-      testID="drag-handle"
-      onPressIn={startDrag}
-      className="z-10 -mr-4 w-12 items-center justify-center web:touch-none"
-    >
-      <Icon source={GripVertical} tone="quiet" size="small" />
-    </Pressable>
+    <View className="z-10 -mr-4 w-12 web:touch-none">
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        testID="drag-handle"
+        onPressIn={startDrag}
+        className="grow items-center justify-center"
+      >
+        <Icon source={GripVertical} tone="quiet" size="small" />
+      </Pressable>
+    </View>
   );
 }
 

@@ -1,4 +1,11 @@
-import { createContext, use, useState, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { Modal, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,17 +20,31 @@ type DialogControls = {
   closeDialog: () => void;
 };
 
+type HostControls = DialogControls & {
+  handleBack: () => void;
+  setBackHandler: (handler: (() => void) | null) => void;
+};
+
 type OpenDialog = { content: ReactNode; isSheet: boolean; key: number };
 
 /** The `nativeID` of the text that names the open dialog. */
 export const DIALOG_TITLE_ID = 'dialog-title';
 
-const DialogContext = createContext<DialogControls | null>(null);
+const DialogContext = createContext<HostControls | null>(null);
 
 export function useDialog(): DialogControls {
   const controls = use(DialogContext);
   if (!controls) throw new Error('useDialog must be called inside DialogHost');
   return controls;
+}
+
+/** Calls `onBack`, in place of closing the dialog, on Android's back button or an escape gesture. */
+export function useDialogBackHandler(onBack: () => void): void {
+  const controls = use(DialogContext);
+  useEffect(() => {
+    controls?.setBackHandler(onBack);
+    return () => controls?.setBackHandler(null);
+  }, [controls, onBack]);
 }
 
 /** All dialogs share one modal, because iOS cannot present a modal while it dismisses another. */
@@ -43,10 +64,10 @@ export function DialogHost({ children }: PropsWithChildren): ReactNode {
           transparent
           statusBarTranslucent
           navigationBarTranslucent
-          onRequestClose={controls.closeDialog}
+          onRequestClose={controls.handleBack}
         >
           <View
-            onAccessibilityEscape={controls.closeDialog}
+            onAccessibilityEscape={controls.handleBack}
             className="flex-1 bg-scrim"
             style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
           >
@@ -72,12 +93,17 @@ export function DialogHost({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-function createDialogControls(setDialog: (dialog: OpenDialog | null) => void): DialogControls {
+function createDialogControls(setDialog: (dialog: OpenDialog | null) => void): HostControls {
   // A new key resets the state of a dialog that replaces another of the same type.
   let nextKey = 0;
+  let backHandler: (() => void) | null = null;
   return {
     openDialog: content => setDialog({ content, isSheet: false, key: nextKey++ }),
     openSheet: content => setDialog({ content, isSheet: true, key: nextKey++ }),
     closeDialog: () => setDialog(null),
+    handleBack: () => (backHandler ? backHandler() : setDialog(null)),
+    setBackHandler(handler) {
+      backHandler = handler;
+    },
   };
 }

@@ -11,9 +11,12 @@ import { Panel } from '../layout/Panel';
 const TITLE_BAR_HEIGHT = 76;
 const MESSAGE_DURATION_MS = 5000;
 const ACTION_DURATION_MS = 8000;
+const MIN_DURATION_MS = 500;
 const TOAST_ANIMATION = { enter: FadeIn.duration(160), exit: FadeOut.duration(120) };
 
 type ToastAction = { label: string; onPress: () => void };
+
+let lastShownAt = 0;
 
 /** Replaces the visible toast. Returns a function that dismisses the new one. */
 export function showToast(message: string, action?: ToastAction): () => void {
@@ -40,8 +43,18 @@ export function showToast(message: string, action?: ToastAction): () => void {
     </View>,
     { duration: action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS },
   );
+  lastShownAt = Date.now();
   AccessibilityInfo.announceForAccessibility(message);
   return dismissToast;
+}
+
+export function dismissAllToasts(): void {
+  toast.dismiss();
+}
+
+/** For a change of screen. A toast that was shown together with that change stays. */
+export function dismissEarlierToast(): void {
+  if (lastShownAt > 0 && Date.now() - lastShownAt > MIN_DURATION_MS) dismissAllToasts();
 }
 
 /** Shows toasts below the title bar, where they cover neither its buttons nor the main action. */

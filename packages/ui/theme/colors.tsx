@@ -1,4 +1,11 @@
-import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useLayoutEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { ScopedTheme, useCSSVariable } from 'uniwind';
 
 const COLOR_NAMES = [
@@ -18,11 +25,29 @@ const COLOR_NAMES = [
 
 const VARIABLE_NAMES = COLOR_NAMES.map(name => `--color-${name}`);
 
-const ColorContext = createContext<readonly unknown[]>([]);
+type ColorValues = readonly unknown[];
 
-/** Resolves the theme's variables once for a subtree, and not once for each icon in it. */
+const ColorContext = createContext<ColorValues>([]);
+const DarkColorContext = createContext<ColorValues>([]);
+
+function ColorReader({ onRead }: { onRead: (colors: ColorValues) => void }): null {
+  const colors = useCSSVariable(VARIABLE_NAMES);
+  useLayoutEffect(() => onRead(colors), [colors, onRead]);
+  return null;
+}
+
+/** Resolves the current and the dark theme's variables once, and not for each icon and panel. */
 export function ColorProvider({ children }: PropsWithChildren): ReactNode {
-  return <ColorContext value={useCSSVariable(VARIABLE_NAMES)}>{children}</ColorContext>;
+  const colors = useCSSVariable(VARIABLE_NAMES);
+  const [darkColors, setDarkColors] = useState<ColorValues>();
+  return (
+    <ColorContext value={colors}>
+      <ScopedTheme theme="dark">
+        <ColorReader onRead={setDarkColors} />
+      </ScopedTheme>
+      {darkColors && <DarkColorContext value={darkColors}>{children}</DarkColorContext>}
+    </ColorContext>
+  );
 }
 
 /** For props that take a colour value and no class name. */
@@ -34,7 +59,7 @@ export function useColor(name: (typeof COLOR_NAMES)[number]): string {
 export function DarkScope({ children }: PropsWithChildren): ReactNode {
   return (
     <ScopedTheme theme="dark">
-      <ColorProvider>{children}</ColorProvider>
+      <ColorContext value={use(DarkColorContext)}>{children}</ColorContext>
     </ScopedTheme>
   );
 }

@@ -8,6 +8,9 @@
   /* In px, so that only text grows with the font scale. */
   --spacing: 4px;
 
+  /* Below this width, the logger's controls are narrower. */
+  --breakpoint-xs: 360px;
+
   --radius-tile: 14px;
   --radius-row: 20px;
   --radius-card: 22px;
@@ -21,21 +24,21 @@
   --font-extrabold: 'Figtree_800ExtraBold';
 
   --text-xs: 0.75rem;
-  --text-xs--line-height: 1.34;
+  --text-xs--line-height: 1rem;
   --text-sm: 0.8125rem;
-  --text-sm--line-height: 1.35;
+  --text-sm--line-height: 1.125rem;
   --text-base: 0.9375rem;
-  --text-base--line-height: 1.34;
+  --text-base--line-height: 1.25rem;
   --text-lg: 1.0625rem;
-  --text-lg--line-height: 1.3;
+  --text-lg--line-height: 1.375rem;
   --text-xl: 1.3125rem;
-  --text-xl--line-height: 1.24;
+  --text-xl--line-height: 1.625rem;
   --text-2xl: 1.5rem;
-  --text-2xl--line-height: 1.25;
+  --text-2xl--line-height: 1.875rem;
   --text-3xl: 1.875rem;
-  --text-3xl--line-height: 1.2;
+  --text-3xl--line-height: 2.25rem;
   --text-4xl: 2.875rem;
-  --text-4xl--line-height: 1.2;
+  --text-4xl--line-height: 3.5rem;
   --text-5xl: 4rem;
-  --text-5xl--line-height: 1.2;
+  --text-5xl--line-height: 4.75rem;
 }

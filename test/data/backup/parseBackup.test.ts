@@ -1,5 +1,4 @@
-import { isJsonText, parseBackup } from '@/data/backup/parseBackup';
-import { decodeUtf8 } from '@/data/import/decodeUtf8';
+import { isJsonFile, parseBackup } from '@/data/backup/parseBackup';
 
 import { readFixture } from './backupHelpers';
 import { VERSION_1_ROWS } from '../storage/version1Contents';
@@ -15,27 +14,30 @@ function replaceValue(path, value) {
   return JSON.stringify(document);
 }
 
+function parseBackupText(text: string) {
+  return parseBackup(Buffer.from(text));
+}
+
 test.each([
   ['a BOM', `\uFEFF${BACKUP_TEXT}`],
   ['surrounding blank lines', `\n\n${BACKUP_TEXT}\n\n`],
   ['tabs and CRLF', JSON.stringify(JSON.parse(BACKUP_TEXT), null, '\t').replaceAll('\n', '\r\n')],
   ['an unknown field', replaceValue('sets[0].tempo', '3-1-1')],
 ])('a backup with %s restores the same rows', async (_, fileText) => {
-  const text = decodeUtf8(Buffer.from(fileText));
-  expect(isJsonText(text)).toBe(true);
-  expect((await parseBackup(text)).rows).toEqual(VERSION_1_ROWS);
+  expect(isJsonFile(Buffer.from(fileText))).toBe(true);
+  expect((await parseBackupText(fileText)).rows).toEqual(VERSION_1_ROWS);
 });
 
 test.each(['', 'Date,Exercise,Weight,Reps', '[2026] Training log\nDate,Exercise'])(
   '%j is left to the CSV reader',
   text => {
-    expect(isJsonText(text)).toBe(false);
+    expect(isJsonFile(Buffer.from(text))).toBe(false);
   },
 );
 
 test('a backup cut off after any character is incomplete', async () => {
   for (let length = 1; length < BACKUP_TEXT.trimEnd().length; length += 1) {
-    await expect(parseBackup(BACKUP_TEXT.slice(0, length))).rejects.toHaveProperty(
+    await expect(parseBackupText(BACKUP_TEXT.slice(0, length))).rejects.toHaveProperty(
       'code',
       'incomplete',
     );
@@ -43,11 +45,11 @@ test('a backup cut off after any character is incomplete', async () => {
 });
 
 test.each(['{}', '[]', '[{"reps":5}]', '{"format":"other","version":9}'])('%s is foreign', text =>
-  expect(parseBackup(text)).rejects.toHaveProperty('code', 'foreign'),
+  expect(parseBackupText(text)).rejects.toHaveProperty('code', 'foreign'),
 );
 
 test('a newer version is reported before its contents are validated', () =>
-  expect(parseBackup('{"format":"chalkmark-backup","version":2}')).rejects.toHaveProperty(
+  expect(parseBackupText('{"format":"chalkmark-backup","version":2}')).rejects.toHaveProperty(
     'code',
     'newerVersion',
   ));
@@ -78,22 +80,27 @@ test.each([
   ['settings.timerPresetsSec[1]', 5],
   ['settings.barbells.kg.plateWeights[0]', 0],
 ])('%s set to %j is rejected with its path', (path, value) =>
-  expect(parseBackup(replaceValue(path, value))).rejects.toMatchObject({
+  expect(parseBackupText(replaceValue(path, value))).rejects.toMatchObject({
     code: 'invalidValue',
     path,
   }),
 );
 
 test('an entry without logs is rejected', () =>
-  expect(parseBackup(replaceValue('cardioLogs', []))).rejects.toHaveProperty(
+  expect(parseBackupText(replaceValue('cardioLogs', []))).rejects.toHaveProperty(
     'path',
     'entries[2].id',
   ));
 
 test('a workout without entries is rejected', () => {
   const workout = { ...VERSION_1_ROWS.workouts[0], id: 'empty', date: '2027-01-05' };
-  return expect(parseBackup(replaceValue('workouts[2]', workout))).rejects.toHaveProperty(
+  return expect(parseBackupText(replaceValue('workouts[2]', workout))).rejects.toHaveProperty(
     'path',
     'workouts[2].id',
   );
+});
+
+test('rejects a backup that is cut off inside a character as incomplete', () => {
+  const bytes = Buffer.from('{"format":"chalkmark-backup","note":"ü').subarray(0, -1);
+  return expect(parseBackup(bytes)).rejects.toHaveProperty('code', 'incomplete');
 });

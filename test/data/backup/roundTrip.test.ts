@@ -4,7 +4,6 @@ import { randomUUID } from 'node:crypto';
 import { parseBackup } from '@/data/backup/parseBackup';
 import { serializeBackup } from '@/data/backup/serializeBackup';
 import { decodeSnapshot, encodeSnapshot } from '@/data/backup/snapshotCodec';
-import { decodeUtf8 } from '@/data/import/decodeUtf8';
 import { listVisibleRows } from '@/domain/diary/visibleRows';
 import { deleteBodyPart } from '@/domain/edits/bodyParts';
 import { setBodyWeight } from '@/domain/edits/bodyWeights';
@@ -82,7 +81,7 @@ test('an export restored into an empty store gives the same diary and settings',
     fc.asyncProperty(inputArbitrary, async input => {
       const diary = buildDiary(input);
       const bytes = Buffer.from(serializeBackup(diary, input.settings, 0));
-      const { rows, settings } = await parseBackup(decodeUtf8(bytes));
+      const { rows, settings } = await parseBackup(bytes);
       const storage = new MemoryStorage();
       openApp(storage).database.replaceContents(rows, settings);
 
@@ -107,6 +106,6 @@ test.each(COLLECTION_NAMES)('a diary that lost its %s still exports a valid back
   const storage = createFrozenStorage();
   storage.values.delete(key);
   const diary = openApp(storage).getDiary();
-  const { rows } = await parseBackup(serializeBackup(diary, DEFAULT_SETTINGS, 0));
+  const { rows } = await parseBackup(Buffer.from(serializeBackup(diary, DEFAULT_SETTINGS, 0)));
   expect(rows).toEqual(listVisibleRows(diary));
 });

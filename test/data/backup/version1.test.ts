@@ -8,7 +8,7 @@ import { omitGeneratedIds, readFixture } from './backupHelpers';
 import { VERSION_1_ROWS, VERSION_1_SETTINGS } from '../storage/version1Contents';
 
 test('the frozen version 1 export restores', async () => {
-  expect(await parseBackup(readFixture('backup-v1.json'))).toEqual({
+  expect(await parseBackup(Buffer.from(readFixture('backup-v1.json')))).toEqual({
     rows: VERSION_1_ROWS,
     settings: VERSION_1_SETTINGS,
   });

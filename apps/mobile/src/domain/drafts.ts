@@ -17,6 +17,10 @@ export function countLogs(logs: ExerciseLogs | undefined): number {
   return logs ? logs.sets.length + logs.cardioLogs.length : 0;
 }
 
+export function listLogIds(logs: ExerciseLogs | undefined): Id[] {
+  return logs ? [...logs.sets, ...logs.cardioLogs].map(log => log.id) : [];
+}
+
 export function findDraft(drafts: Drafts, { date, exerciseId }: EntryKey): DraftEntry | undefined {
   return drafts.find(draft => draft.date === date && draft.exerciseId === exerciseId);
 }

@@ -4,6 +4,7 @@ export type NumberRule = { min: number; max: number; step: number };
 export const NUMBER_RULES = {
   weight: { min: 0, max: 1000, step: 0.25 },
   reps: { min: 1, max: 100, step: 1 },
+  estimateWeight: { min: 0, max: 1000, step: 0.01 },
   estimateReps: { min: 1, max: 30, step: 1 },
   rpe: { min: 1, max: 10, step: 0.5 },
   durationSec: { min: 1, max: 86_400, step: 1 },

@@ -49,10 +49,15 @@ function scanRecords(sessions: readonly Pick<Session, 'sets'>[]): RecordHistory 
   const recordSetIds = new Set<Id>();
   let best: Scores | null = null;
   let isFirstSession = true;
+  // Only more reps than before at a weight can raise a score, which spares scoring most sets.
+  const mostRepsByWeight = { kg: new Map<number, number>(), lb: new Map<number, number>() };
   for (const session of sessions) {
     isFirstSession = best === null;
     for (const set of session.sets) {
-      if (!isRecordEligible(set)) continue;
+      const mostReps = mostRepsByWeight[set.unit];
+      if (set.reps <= (mostReps.get(set.weight) ?? 0) || !isRecordEligible(set)) continue;
+      mostReps.set(set.weight, set.reps);
+
       const scores = scoreSet(set);
       if (best && !isFirstSession && beatsScores(scores, best)) recordSetIds.add(set.id);
       best = mergeBestScores(scores, best ?? scores);

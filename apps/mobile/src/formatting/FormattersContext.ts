@@ -21,15 +21,17 @@ export type Formatters = LocaleOptions &
 
 export function createFormatters(t: TFunction, options: LocaleOptions): Formatters {
   const numberFormatters = createNumberFormatters(options.localeTag);
-  const collator = new Intl.Collator(options.localeTag);
+  let collator: Intl.Collator | undefined;
   return {
     ...options,
     ...numberFormatters,
     ...createDateFormatters(options.localeTag),
     ...createLogFormatters(t, numberFormatters),
     ...createErrorFormatters(t, numberFormatters),
-    sortByName: rows =>
-      [...rows].sort((first, second) => collator.compare(first.name, second.name)),
+    sortByName(rows) {
+      const { compare } = (collator ??= new Intl.Collator(options.localeTag));
+      return [...rows].sort((first, second) => compare(first.name, second.name));
+    },
   };
 }
 

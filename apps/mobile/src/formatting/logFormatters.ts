@@ -15,7 +15,7 @@ import { formatSeconds, NO_BREAK_SPACE, type NumberFormatters } from './numberFo
 export type LogFormatters = {
   /** "80 kg × 5" or "Bodyweight × 12". */
   describeSet: (set: SetValues) => string;
-  /** One text per set. A unit that all of them share stands only after the last. */
+  /** One text per set. A shared unit, or "Bodyweight" for a run of sets, stands only once. */
   describeSets: (sets: readonly SetValues[]) => string[];
   /** "20:00 · 3.2 km · 6:15 /km · 210 kcal". */
   describeCardioLog: (log: CardioValues) => string;
@@ -50,11 +50,21 @@ export function createLogFormatters(
     const canShareUnit = sets.every(
       set => set.weight > 0 && !set.assisted && set.unit === sets[0]?.unit,
     );
-    return sets.map((set, index) =>
-      canShareUnit
-        ? joinWords([formatExact(set.weight), '×', set.reps, index === sets.length - 1 && set.unit])
-        : joinWords([describeSet(set), set.assisted && t('common.assistedBadge')]),
-    );
+    return sets.map((set, index) => {
+      if (canShareUnit) {
+        return joinWords([
+          formatExact(set.weight),
+          '×',
+          set.reps,
+          index === sets.length - 1 && set.unit,
+        ]);
+      }
+      const repeatsBodyweight = set.weight === 0 && sets[index - 1]?.weight === 0;
+      return joinWords([
+        repeatsBodyweight ? set.reps : describeSet(set),
+        set.assisted && t('common.assistedBadge'),
+      ]);
+    });
   }
 
   function describeCardioLog(log: CardioValues): string {

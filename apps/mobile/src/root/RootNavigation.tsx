@@ -1,36 +1,47 @@
-import { useColor } from '@chalkmark/ui';
+import { dismissEarlierToast, useColor } from '@chalkmark/ui';
 import {
   DefaultTheme,
   NavigationContainer,
-  useNavigationContainerRef,
+  NavigationContainerRefContext,
 } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { use, useEffect, useState, type ReactNode } from 'react';
 
 import { StackNavigator } from '@/navigation/StackNavigator';
-import type { StackRoutes } from '@/routes';
 import { useServices } from '@/stores/StoresContext';
 
-import { DailyBackupTask } from './tasks/DailyBackupTask';
+import { useDailyBackup } from './tasks/useDailyBackup';
+
+/** Work that depends on the current screen. */
+function RouteTasks(): null {
+  const { crashReports } = useServices();
+  const container = use(NavigationContainerRefContext);
+  const [routeName, setRouteName] = useState('Today');
+
+  useEffect(
+    () =>
+      container?.addListener('state', () =>
+        setRouteName(container.getCurrentRoute()?.name ?? 'Today'),
+      ),
+    [container],
+  );
+  useEffect(
+    () => crashReports.leaveBreadcrumb({ type: 'screen', routeName }),
+    [crashReports, routeName],
+  );
+  useDailyBackup(routeName !== 'Logger' && routeName !== 'RestTimer');
+  return null;
+}
 
 export function RootNavigation(): ReactNode {
-  const { crashReports } = useServices();
-  const navigationRef = useNavigationContainerRef<StackRoutes>();
-  const [routeName, setRouteName] = useState('Today');
   const background = useColor('page');
-
-  useEffect(() => {
-    crashReports.leaveBreadcrumb({ type: 'screen', routeName });
-  }, [crashReports, routeName]);
-
   return (
     <NavigationContainer
-      ref={navigationRef}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
       documentTitle={{ enabled: false }}
-      onStateChange={() => setRouteName(navigationRef.getCurrentRoute()?.name ?? routeName)}
+      onStateChange={dismissEarlierToast}
     >
       <StackNavigator />
-      <DailyBackupTask isPaused={routeName === 'Logger' || routeName === 'RestTimer'} />
+      <RouteTasks />
     </NavigationContainer>
   );
 }

@@ -1,6 +1,5 @@
 import { useStore } from 'zustand';
 
-import { getLocalDate } from '@/domain/dates';
 import type { LocalDate } from '@/domain/model';
 import { isWorkoutInProgress } from '@/domain/workoutProgress';
 
@@ -13,7 +12,7 @@ export function useClock<Selection>(select: (clock: ClockState) => Selection): S
 }
 
 export function useToday(): LocalDate {
-  return useClock(clock => getLocalDate(clock.now));
+  return useClock(clock => clock.today);
 }
 
 export function useIsForeground(): boolean {

@@ -2,7 +2,8 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { DiaryDatabase } from '@/data/storage/DiaryDatabase';
 import type { InstallState, StoredValues, ValueKey } from '@/data/storage/values';
-import type { Timestamp } from '@/domain/model';
+import { getLocalDate } from '@/domain/dates';
+import type { LocalDate, Timestamp } from '@/domain/model';
 import type { Settings } from '@/domain/settings';
 import type { TimerState } from '@/domain/timer';
 import type { Services } from '@/services';
@@ -11,7 +12,7 @@ import { AlertScheduler } from './AlertScheduler';
 import { createDiaryStore, type DiaryState } from './diaryStore';
 
 /** `now` advances each minute and on every return to the foreground. */
-export type ClockState = { now: Timestamp; isForeground: boolean };
+export type ClockState = { now: Timestamp; today: LocalDate; isForeground: boolean };
 type StorageStatus = { failedWriteCount: number; isDamaged: boolean };
 
 export type Stores = {
@@ -27,6 +28,11 @@ export type Stores = {
   /** Discards these stores and every screen, and starts again from what storage holds. */
   relaunchApp: () => void;
 };
+
+export function readClock(isForeground: boolean): ClockState {
+  const now = Date.now();
+  return { now, today: getLocalDate(now), isForeground };
+}
 
 export function createStores(
   services: Services,
@@ -60,7 +66,7 @@ export function createStores(
     settingsStore: createPersistedStore('settings'),
     timerStore: createPersistedStore('timer'),
     installStateStore: createPersistedStore('installState'),
-    clockStore: createStore<ClockState>(() => ({ now: Date.now(), isForeground: true })),
+    clockStore: createStore<ClockState>(() => readClock(true)),
     storageStatusStore,
     relaunchApp() {
       void alertScheduler.updateAlert(null);

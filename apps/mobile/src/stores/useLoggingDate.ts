@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { getLocalDate } from '@/domain/dates';
+import { postponePlan } from '@/domain/edits/planning';
 import type { LocalDate } from '@/domain/model';
 import { isWorkoutInProgress } from '@/domain/workoutProgress';
 
@@ -18,8 +18,10 @@ export function useLoggingDate(initialDate: LocalDate): LocalDate {
     const isInProgress = (): boolean =>
       isWorkoutInProgress(diaryStore.getState().diary, date, clockStore.getState().now);
     if (!isInProgress()) return;
-    return clockStore.subscribe(({ now }) => {
-      if (!isInProgress()) setDate(getLocalDate(now));
+    return clockStore.subscribe(({ today }) => {
+      if (isInProgress()) return;
+      diaryStore.getState().actions.applyEdit(context => postponePlan(context, date, today));
+      setDate(today);
     });
   }, [clockStore, diaryStore, date]);
 

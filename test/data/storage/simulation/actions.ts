@@ -60,7 +60,7 @@ export const STORAGE_ACTIONS = {
   exportBackup: (simulation: Simulation) => simulation.exportBackup(),
 
   async restoreBackup(simulation: Simulation) {
-    const { rows, settings } = await parseBackup(simulation.backup.text);
+    const { rows, settings } = await parseBackup(Buffer.from(simulation.backup.text));
     if (simulation.attemptAllOrNothing(app => app.database.replaceContents(rows, settings))) {
       await simulation.relaunchReplaced(simulation.backup.model);
     }

@@ -1,4 +1,4 @@
-import { TextField } from '@chalkmark/ui';
+import { TextField, useDialogBackHandler } from '@chalkmark/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,6 +20,8 @@ export function NoteDialog({
 }: NoteDialogProps): ReactNode {
   const { t } = useTranslation();
   const field = useDialogField(initialNote, note => ({ value: note.trim() }), onSave);
+  // Going back keeps what was typed. Only Cancel discards it.
+  useDialogBackHandler(field.submitText);
   return (
     <FormDialog title={title} onSubmit={field.submitText}>
       <TextField

@@ -9,6 +9,7 @@ import { useFormatters } from '@/formatting/FormattersContext';
 import { FieldRow } from './FieldRow';
 
 export type NumberFieldProps = {
+  rule: NumberRule;
   text: string;
   error: NumberInputError | undefined;
   onChangeText: (text: string) => void;
@@ -16,7 +17,6 @@ export type NumberFieldProps = {
 
 type StepperRowProps = PropsWithChildren<NumberFieldProps> & {
   label: string;
-  rule: NumberRule;
   increment?: number;
   /** What either button puts into an empty field. By default they step from 0. */
   startValue?: number;

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NUMBER_RULES } from '@/domain/limits';
 import type { WeightUnit } from '@/domain/model';
 import { getOtherWeightUnit, WEIGHT_INCREMENTS } from '@/domain/units';
 
@@ -16,12 +15,7 @@ type WeightFieldProps = NumberFieldProps & {
 export function WeightField({ unit, onChangeUnit, ...props }: WeightFieldProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <StepperRow
-      label={t('common.weight')}
-      rule={NUMBER_RULES.weight}
-      increment={WEIGHT_INCREMENTS[unit]}
-      {...props}
-    >
+    <StepperRow label={t('common.weight')} increment={WEIGHT_INCREMENTS[unit]} {...props}>
       <UnitChip unit={unit} onPress={() => onChangeUnit(getOtherWeightUnit(unit))} />
     </StepperRow>
   );

@@ -36,6 +36,7 @@ export function ActionMenu({ title, actions }: ActionMenuProps): ReactNode {
                 caption={action.caption}
                 icon={action.icon}
                 tone={action.isDestructive ? 'error' : 'primary'}
+                isSelected={action.isSelected}
                 trailingIcon={action.isSelected ? Check : null}
                 onPress={() => runAction(action)}
               />

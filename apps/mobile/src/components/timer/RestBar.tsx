@@ -46,12 +46,12 @@ export function RestBar({ entryKey }: { entryKey?: EntryKey }): ReactNode {
 
   return (
     <Panel className="overflow-hidden">
-      <View className="flex-row items-center gap-1.5 p-2">
+      <View className="flex-row items-center gap-1 p-2 xs:gap-1.5">
         <PressTarget
           feedback="opacity"
           accessibilityHint={t('timer.restTimer')}
           onPress={() => navigation.navigate('RestTimer', entryKey)}
-          className="min-h-12 flex-1 justify-center pl-3"
+          className="min-h-12 flex-1 justify-center pl-2 xs:pl-3"
         >
           {isDone ? (
             <Text role="status" variant="heading" tone="done">

@@ -6,7 +6,7 @@ import type { BackupFileService } from '@/services/files';
 
 import { encodeSnapshot } from './snapshotCodec';
 
-const BACKUP_REASONS = ['daily', 'import', 'restore'] as const;
+const BACKUP_REASONS = ['daily', 'import', 'restore', 'recovery'] as const;
 const MAX_DAILY_COUNT = 3;
 const MAX_OTHER_COUNT = 2;
 // Android drops an app from the system backup above 25 MB, and the store can take 16 MB of that.
@@ -78,4 +78,14 @@ export async function writeAutomaticBackup(
     if (shouldKeepBackup(backup, keptBackups)) keptBackups.push(backup);
     else await files.deleteFile(backup.fileName);
   }
+}
+
+/** Takes a daily backup out of the daily rotation, where a diary that lost data would replace it. */
+export async function preserveBackup(
+  files: BackupFileService,
+  { fileName, reason }: AutomaticBackup,
+): Promise<void> {
+  if (reason !== 'daily') return;
+  await files.writeFile(fileName.replace(reason, 'recovery'), await files.readFile(fileName));
+  await files.deleteFile(fileName);
 }

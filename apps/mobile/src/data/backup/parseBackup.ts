@@ -7,12 +7,13 @@ import { BackupError, type Backup } from './backup';
 import { ROW_SCHEMAS, SETTINGS_SCHEMA } from './backupSchemas';
 import { BACKUP_FORMAT, BACKUP_VERSION } from './serializeBackup';
 import { forEachInBatches, ROWS_PER_BATCH } from '../import/batches';
+import { decodeUtf8 } from '../import/decodeUtf8';
 import type { ProgressListener } from '../import/types';
 import { isRecord } from '../storage/shapeChecks';
 
-/** Tells JSON from a CSV export. */
-export function isJsonText(text: string): boolean {
-  return /^\s*(\{|\[\s*[{\]])/.test(text);
+/** Tells JSON from a CSV export by its first bytes. */
+export function isJsonFile(bytes: Uint8Array): boolean {
+  return /^\s*(\{|\[\s*[{\]])/.test(new TextDecoder().decode(bytes.subarray(0, 256)));
 }
 
 function parseValue<Value>(schema: ZodType<Value>, value: unknown, path: string): Value {
@@ -23,16 +24,16 @@ function parseValue<Value>(schema: ZodType<Value>, value: unknown, path: string)
   throw new BackupError('invalidValue', path + segments.join(''));
 }
 
-function parseJson(text: string): unknown {
+function parseJson(bytes: Uint8Array): unknown {
   try {
-    return JSON.parse(text);
+    return JSON.parse(decodeUtf8(bytes));
   } catch {
     throw new BackupError('incomplete');
   }
 }
 
-function parseDocument(text: string): Record<string, unknown> {
-  const document = parseJson(text);
+function parseDocument(bytes: Uint8Array): Record<string, unknown> {
+  const document = parseJson(bytes);
   if (!isRecord(document) || document.format !== BACKUP_FORMAT) throw new BackupError('foreign');
   if (document.version === BACKUP_VERSION) return document;
   throw Number(document.version) > BACKUP_VERSION
@@ -41,8 +42,11 @@ function parseDocument(text: string): Record<string, unknown> {
 }
 
 /** Validates an exported backup whole. Rejects with `BackupError`. */
-export async function parseBackup(text: string, onProgress?: ProgressListener): Promise<Backup> {
-  const document = parseDocument(text);
+export async function parseBackup(
+  bytes: Uint8Array,
+  onProgress?: ProgressListener,
+): Promise<Backup> {
+  const document = parseDocument(bytes);
 
   async function parseRows<Name extends CollectionName>(
     collection: Name,

@@ -15,7 +15,7 @@ import {
 import { decodeValue } from './values';
 
 /** Declares the stored collections, settings, drafts and timer obsolete. */
-export type ReplaceMark = { reason: 'restore' | 'erase'; settings: Settings };
+type ReplaceMark = { reason: 'restore' | 'erase'; settings: Settings };
 
 /** The changes that are not yet folded into the collections: the latest one per row. */
 export type Pending = {

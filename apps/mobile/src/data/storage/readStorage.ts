@@ -1,4 +1,4 @@
-import { putRows } from '@/domain/diary/change';
+import { concatChanges, putRows } from '@/domain/diary/change';
 import { applyChange, createEmptyDiary, type Diary } from '@/domain/diary/diary';
 import { COLLECTION_NAMES } from '@/domain/model';
 import type { KeyValueStorage } from '@/services/storage';
@@ -42,11 +42,11 @@ export function readStorage(storage: KeyValueStorage): StorageContents {
 
   const pending = readKey('pending', decodePending) ?? EMPTY_PENDING;
   const { replaceMark } = pending;
-  const change = COLLECTION_NAMES.flatMap(collection => {
+  const changes = COLLECTION_NAMES.flatMap(collection => {
     const rows = replaceMark ? [] : readKey(collection, data => decodeRows(collection, data));
-    return putRows(collection, rows ?? []).concat(listPendingChanges(pending, collection));
+    return [putRows(collection, rows ?? []), listPendingChanges(pending, collection)];
   });
-  const diary = applyChange(createEmptyDiary(), change);
+  const diary = applyChange(createEmptyDiary(), concatChanges(changes));
 
   const installState = readValue('installState');
   const values: StoredValues = replaceMark

@@ -26,8 +26,8 @@ export class GroupIndex<Item> {
     return [...this.groups.keys()];
   }
 
-  /** Returns true if a group was created or removed. */
-  replaceItems(replacements: readonly Replacement<Item>[]): boolean {
+  /** Returns the keys of the groups that changed. */
+  replaceItems(replacements: readonly Replacement<Item>[] = []): string[] {
     const changedGroups = new Map<string, Item[]>();
     const getChangedGroup = (item: Item): Item[] => {
       const key = this.getKey(item);
@@ -39,21 +39,18 @@ export class GroupIndex<Item> {
       return group;
     };
 
-    for (const { before, after } of replacements) {
+    replacements.forEach(({ before, after }) => {
       if (before) {
         const group = getChangedGroup(before);
         group.splice(group.indexOf(before), 1);
       }
       if (after) getChangedGroup(after).push(after);
-    }
+    });
 
-    let hasChangedKeys = false;
     changedGroups.forEach((group, key) => {
-      const isEmpty = group.length === 0;
-      if (isEmpty || !this.groups.has(key)) hasChangedKeys = true;
-      if (isEmpty) this.groups.delete(key);
+      if (group.length === 0) this.groups.delete(key);
       else this.groups.set(key, group.sort(this.compareItems));
     });
-    return hasChangedKeys;
+    return [...changedGroups.keys()];
   }
 }

@@ -27,6 +27,12 @@ export function putRows<Name extends CollectionName>(
   return rows.map(row => putRow(collection, row));
 }
 
+/** `concat` copies long arrays many times faster than `flat` does. */
+export function concatChanges(changes: readonly DiaryChange[]): DiaryChange {
+  const emptyChange: DiaryChange = [];
+  return emptyChange.concat(...changes);
+}
+
 export function putAllRows(rows: DiaryRows): DiaryChange {
-  return COLLECTION_NAMES.flatMap(collection => putRows(collection, rows[collection]));
+  return concatChanges(COLLECTION_NAMES.map(collection => putRows(collection, rows[collection])));
 }

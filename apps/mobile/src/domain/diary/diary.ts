@@ -70,22 +70,22 @@ function writeRow<Name extends CollectionName>(
   (replacements[collection] ??= []).push(replacement);
 }
 
-function findAffectedEntryIds(diary: Diary, replacements: RowReplacements): Set<Id> {
-  const { workouts = [], entries = [], sets = [], cardioLogs = [] } = replacements;
-  const entryIds = new Set<Id>();
-  for (const { before, after } of [...sets, ...cardioLogs]) {
-    if (before) entryIds.add(before.entryId);
-    if (after) entryIds.add(after.entryId);
-  }
-  for (const { before, after } of entries) {
+/** Updates the indexes of rows by parent. Returns the ids of the entries whose session is stale. */
+function updateRowIndexes(diary: Diary, replacements: RowReplacements): Set<Id> {
+  diary.entriesByWorkout.replaceItems(replacements.entries);
+  const entryIds = new Set([
+    ...diary.setsByEntry.replaceItems(replacements.sets),
+    ...diary.cardioLogsByEntry.replaceItems(replacements.cardioLogs),
+  ]);
+  replacements.entries?.forEach(({ before, after }) => {
     const entry = before ?? after;
     if (entry) entryIds.add(entry.id);
-  }
-  for (const { before, after } of workouts) {
+  });
+  replacements.workouts?.forEach(({ before, after }) => {
     const workout = before ?? after;
-    if (!workout || before?.date === after?.date) continue;
-    for (const entry of diary.entriesByWorkout.getGroup(workout.id)) entryIds.add(entry.id);
-  }
+    if (!workout || before?.date === after?.date) return;
+    diary.entriesByWorkout.getGroup(workout.id).forEach(entry => entryIds.add(entry.id));
+  });
   return entryIds;
 }
 
@@ -108,16 +108,15 @@ function buildSession(diary: Diary, entryId: Id): Session | undefined {
  */
 export function applyChange(diary: Diary, change: DiaryChange): Diary {
   const replacements: RowReplacements = {};
-  for (const rowChange of change) writeRow(diary, rowChange, replacements);
-  diary.entriesByWorkout.replaceItems(replacements.entries ?? []);
-  diary.setsByEntry.replaceItems(replacements.sets ?? []);
-  diary.cardioLogsByEntry.replaceItems(replacements.cardioLogs ?? []);
-
-  const sessionReplacements = [...findAffectedEntryIds(diary, replacements)].map(entryId =>
+  change.forEach(rowChange => writeRow(diary, rowChange, replacements));
+  const sessionReplacements = [...updateRowIndexes(diary, replacements)].map(entryId =>
     replaceValue(diary.sessionByEntry, entryId, buildSession(diary, entryId)),
   );
   diary.sessionsByExercise.replaceItems(sessionReplacements);
-  const hasChangedDates = diary.sessionsByDate.replaceItems(sessionReplacements);
+  const hasChangedDates = diary.sessionsByDate.replaceItems(sessionReplacements).some(date => {
+    const hasSessions = diary.sessionsByDate.getGroup(date).length > 0;
+    return hasSessions !== diary.workoutDates.includes(date);
+  });
   return {
     ...diary,
     workoutDates: hasChangedDates ? diary.sessionsByDate.listKeys().sort() : diary.workoutDates,

@@ -4,6 +4,7 @@ import {
   countLogs,
   findDraft,
   listDayEntries,
+  listLogIds,
   listPlannedDrafts,
   removePlannedLogs,
   type Drafts,
@@ -71,9 +72,7 @@ function removeLoggedDrafts(
     ({ exerciseId }) => findDraft(drafts, { date, exerciseId }) ?? [],
   );
   if (usedDrafts.length === 0) return undefined;
-  const loggedIds = new Set(
-    additions.flatMap(({ sets, cardioLogs }) => [...sets, ...cardioLogs]).map(log => log.id),
-  );
+  const loggedIds = new Set(additions.flatMap(listLogIds));
   return removePlannedLogs(
     drafts.filter(draft => countLogs(draft) > 0 || !usedDrafts.includes(draft)),
     logId => loggedIds.has(logId),

@@ -1,8 +1,8 @@
-import { getRow, listDateSessions } from '../diary/queries';
+import { findWorkout, getRow, listDateSessions } from '../diary/queries';
 import { countLogs, findDraft, listDayEntries } from '../drafts';
 import { getCardioValues, getSetValues } from '../logValues';
 import type { DraftEntry, EntryKey, Exercise, ExerciseLogs, LocalDate } from '../model';
-import { getNextOrder } from '../ordering';
+import { compareByOrder, getNextOrder } from '../ordering';
 import type { DiaryEdit, EditContext } from './edit';
 
 export type PlanEdit = DiaryEdit & {
@@ -71,4 +71,18 @@ export function pickExercise(context: EditContext, { date, exerciseId }: EntryKe
 
 export function discardDrafts({ drafts }: EditContext, date: LocalDate): DiaryEdit {
   return { drafts: drafts.filter(draft => draft.date !== date) };
+}
+
+/** Moves the drafts of `sourceDate` to `targetDate`, unless a workout on `sourceDate` has begun. */
+export function postponePlan(
+  context: EditContext,
+  sourceDate: LocalDate,
+  targetDate: LocalDate,
+): DiaryEdit {
+  const sourceDrafts = context.drafts
+    .filter(draft => draft.date === sourceDate)
+    .sort(compareByOrder);
+  if (sourceDrafts.length === 0 || findWorkout(context.diary, sourceDate)) return {};
+  const { drafts = context.drafts } = planExercises(context, targetDate, sourceDrafts);
+  return discardDrafts({ ...context, drafts }, sourceDate);
 }

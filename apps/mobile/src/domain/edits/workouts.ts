@@ -45,6 +45,7 @@ export function moveWorkout(
     date: targetDate,
     note: joinNotes([targetWorkout?.note, sourceWorkout.note]),
     updatedAt: context.now,
+    lastLoggedAt: targetWorkout?.lastLoggedAt,
   };
   return {
     change: [

@@ -17,7 +17,7 @@ export const logger = {
   seconds: 'Seconds',
   platesPerSide: 'Per side: {{plates}}',
   emptyBar: 'Just the bar',
-  cannotLoad: 'Can’t be loaded exactly. Try {{weight}}',
+  cannotLoad: 'Can’t load exactly. Try {{weight}}',
   repsForRecord_one: '{{count, number}} rep for a record',
   repsForRecord_other: '{{count, number}} reps for a record',
   addNote: 'Add an exercise note',

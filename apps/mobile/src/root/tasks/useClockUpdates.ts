@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { readClock } from '@/stores/createStores';
 import { useStores } from '@/stores/StoresContext';
 
 const MINUTE_MS = 60_000;
@@ -13,11 +14,10 @@ export function useClockUpdates(): void {
     let timeout: ReturnType<typeof setTimeout> | undefined;
 
     function updateClock(): void {
-      const now = Date.now();
       // An "inactive" app, such as one under Control Centre, is shown no notification by iOS.
-      clockStore.setState({ now, isForeground: AppState.currentState !== 'background' });
+      clockStore.setState(readClock(AppState.currentState !== 'background'));
       clearTimeout(timeout);
-      timeout = setTimeout(updateClock, MINUTE_MS - (now % MINUTE_MS));
+      timeout = setTimeout(updateClock, MINUTE_MS - (clockStore.getState().now % MINUTE_MS));
     }
 
     updateClock();

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getRunningEndsAt } from '@/domain/timer';
+import { joinParts } from '@/formatting/joinParts';
 import type { AlertOutcome } from '@/stores/AlertScheduler';
 import { useIsForeground } from '@/stores/clockHooks';
 import { useSettings } from '@/stores/settingsHooks';
@@ -36,7 +37,12 @@ export function useRestAlert(): void {
     const content = {
       title: t('timer.done'),
       body: t('timer.alertBody'),
-      channelName: t('timer.restTimer'),
+      // Android has one channel for each combination of the two settings.
+      channelName: joinParts([
+        t('timer.restTimer'),
+        sound && t('settings.sound'),
+        vibrate && t('settings.vibrate'),
+      ]),
       sound,
       vibrate,
     };

@@ -19,7 +19,7 @@ export function CalculatorScreen(): ReactNode {
   const [unit, setUnit] = useState(useSettings().defaultUnit);
   const [weightText, setWeightText] = useState('');
   const [repsText, setRepsText] = useState('5');
-  const weight = parseOptionalNumberInput(weightText, NUMBER_RULES.weight);
+  const weight = parseOptionalNumberInput(weightText, NUMBER_RULES.estimateWeight);
   const reps = parseOptionalNumberInput(repsText, NUMBER_RULES.estimateReps);
   const oneRepMax =
     weight.value && reps.value ? calculateOneRepMax(weight.value, reps.value) : null;
@@ -31,10 +31,17 @@ export function CalculatorScreen(): ReactNode {
           <Text variant="sectionLabel" tone="quiet">
             {t('calculator.estimatedOneRepMax')}
           </Text>
-          <Figure value={formatRounded(oneRepMax)} unit={unit} isLarge isTabular />
+          <Figure
+            value={formatRounded(oneRepMax)}
+            unit={unit}
+            tone={oneRepMax === null ? 'quiet' : 'primary'}
+            isLarge
+            isTabular
+          />
         </Panel>
-        <Card className="gap-2 p-3">
+        <Card className="gap-2 p-2 xs:p-3">
           <WeightField
+            rule={NUMBER_RULES.estimateWeight}
             text={weightText}
             error={weight.error}
             onChangeText={setWeightText}

@@ -1,4 +1,4 @@
-import { Button, PageContent, PageFooter, Row, RowGroup } from '@chalkmark/ui';
+import { Button, Caption, PageContent, PageFooter, Row, RowGroup } from '@chalkmark/ui';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
@@ -16,8 +16,8 @@ import { useBlockBackNavigation } from './useBlockBackNavigation';
 import { useImportFlow, type ImportPreview } from './useImportFlow';
 import { useTransferTask } from './useTransferTask';
 
-function canImport({ parsedExport, answers, plan }: ImportPreview): boolean {
-  return plan.workoutCount > 0 && parsedExport.questions.every(question => answers[question]);
+function hasOpenQuestion({ parsedExport, answers }: ImportPreview): boolean {
+  return parsedExport.questions.some(question => !answers[question]);
 }
 
 function SupportedFiles(): ReactNode {
@@ -65,6 +65,9 @@ export function ImportScreen(): ReactNode {
       </View>
       <PageFooter>
         <TransferStatus task={task} />
+        {state.step === 'preview' && hasOpenQuestion(state.preview) && (
+          <Caption className="text-center">{t('dataTransfer.answerFirst')}</Caption>
+        )}
         {state.step === 'choose' && (
           <Button
             label={t('dataTransfer.chooseFile')}
@@ -78,7 +81,9 @@ export function ImportScreen(): ReactNode {
           <Button
             label={t('dataTransfer.import')}
             isLarge
-            disabled={isRunning || !canImport(state.preview)}
+            disabled={
+              isRunning || hasOpenQuestion(state.preview) || state.preview.plan.workoutCount === 0
+            }
             onPress={() => flow.confirmImport(state.preview)}
           />
         )}

@@ -1,6 +1,7 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { preserveBackup } from '@/data/backup/automaticBackups';
 import { isDiaryEmpty } from '@/domain/diary/queries';
 import { useStores } from '@/stores/StoresContext';
 
@@ -9,12 +10,14 @@ import { useAutomaticBackups } from './useAutomaticBackups';
 
 /** Offers the backups in place of its children if the store is damaged, or empty despite a backup. */
 export function RecoveryGate({ children }: PropsWithChildren): ReactNode {
-  const { database, storageStatusStore } = useStores();
+  const { services, database, storageStatusStore } = useStores();
   const isDamaged = useStore(storageStatusStore, status => status.isDamaged);
   const [isEmptyLaunch, setIsEmptyLaunch] = useState(() => isDiaryEmpty(database.getDiary()));
   const { status, backups } = useAutomaticBackups();
 
   function continueWithoutRestoring(): void {
+    // If this fails, the backup stays as it is, and the user must still be able to continue.
+    if (backups[0]) preserveBackup(services.backupFiles, backups[0]).catch(() => undefined);
     if (isDamaged) database.acceptDamage();
     storageStatusStore.setState({ isDamaged: false });
     setIsEmptyLaunch(false);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { isJsonText, parseBackup } from '@/data/backup/parseBackup';
+import { isJsonFile, parseBackup } from '@/data/backup/parseBackup';
 import { scaleProgress } from '@/data/import/batches';
 import { createImportChange } from '@/data/import/createImportChange';
 import { assertImportSize, decodeUtf8, MAX_IMPORT_BYTE_COUNT } from '@/data/import/decodeUtf8';
@@ -77,12 +77,14 @@ export function useImportFlow(task: TransferTask): ImportFlow {
     if (file.status === 'tooLarge') assertImportSize(file.byteCount);
     if (file.status !== 'picked') return;
 
-    const text = decodeUtf8(file.bytes);
-    if (isJsonText(text)) {
-      offerBackup(await parseBackup(text, onProgress));
+    if (isJsonFile(file.bytes)) {
+      offerBackup(await parseBackup(file.bytes, onProgress));
       return;
     }
-    const parsedExport = await readExport(text, scaleProgress(onProgress, 0, 0.7));
+    const parsedExport = await readExport(
+      decodeUtf8(file.bytes),
+      scaleProgress(onProgress, 0, 0.7),
+    );
     const source = { fileName: file.name, parsedExport, answers: {}, bodyPartNames: {} };
     await showPreview(source, scaleProgress(onProgress, 0.7, 1));
   }

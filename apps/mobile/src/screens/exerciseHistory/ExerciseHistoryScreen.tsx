@@ -36,6 +36,7 @@ export function ExerciseHistoryScreen({ route }: ScreenProps<'ExerciseHistory'>)
   return (
     <ScreenFrame title={exercise.name} caption={describeExercise(t, diary, exercise)}>
       <VirtualList
+        tabIndex={0}
         data={sessions}
         keyExtractor={session => session.entry.id}
         renderItem={({ item }) => <SessionCard session={item} recordSetIds={recordSetIds} />}

@@ -38,12 +38,11 @@ export function MonthChooser({ monthStartDate, maxDate, onChoose }: MonthChooser
         {listDates(yearStartDate, 12, 'month').map(date => (
           <PressTarget
             key={date}
-            aria-label={formatDay(date, 'month')}
             disabled={date > maxDate}
             onPress={() => onChoose(date)}
             className={`min-h-15 min-w-[33.33%] grow items-center justify-center rounded-tile px-1 ${date === monthStartDate ? 'bg-panel-control' : ''}`}
           >
-            <Text variant="strong">{formatDay(date, 'shortMonth', date)}</Text>
+            <Text variant="strong">{formatDay(date, 'month', date)}</Text>
             <Caption>
               {t('common.workoutCount', { count: listMonthWorkoutDates(diary, date).length })}
             </Caption>

@@ -37,7 +37,7 @@ export function LastSession<Log extends { id: Id }>({
             key={log.id}
             feedback="opacity"
             aria-label={t('logger.useValues', { values: describeLogs([log]).join() })}
-            hitSlop={{ top: 8, bottom: 8 }}
+            hitSlop={{ top: 8, bottom: 8, left: 6 }}
             onPress={() => onLoad(log)}
             className="min-h-8 max-w-full flex-row items-center gap-1.5"
           >

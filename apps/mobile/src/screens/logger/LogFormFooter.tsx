@@ -26,7 +26,7 @@ export function LogFormFooter({
   return (
     <PageFooter>
       <RestBar entryKey={entryKey} />
-      <Card className="gap-2 p-3">
+      <Card className="gap-2 p-2 xs:p-3">
         {children}
         {editedLogId === null ? (
           <Button label={addLabel} isLarge onPress={submitForm} />

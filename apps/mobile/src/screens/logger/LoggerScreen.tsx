@@ -61,7 +61,7 @@ export function LoggerScreen({ route }: ScreenProps<'Logger'>): ReactNode {
         selectedId={exerciseId}
         onSelect={id => navigation.setParams({ exerciseId: id })}
       />
-      <Logger key={exerciseId} date={date} exercise={exercise} />
+      <Logger date={date} exercise={exercise} />
     </ScreenFrame>
   );
 }

@@ -10,6 +10,9 @@ import { useServices } from '@/stores/StoresContext';
 export type ParsedFields<Values, Errors> = { values: Values | null; errors: Errors };
 
 type LogFormOptions<Values, Fields, Errors> = {
+  exerciseId: Id;
+  /** The logged and planned logs of the entry. */
+  logIds: readonly Id[];
   /** What the form holds until the user changes it. */
   suggestedFields: Fields;
   createFields: (values: Values) => Fields;
@@ -34,53 +37,63 @@ export type LogForm<Values, Fields, Errors> = LogFormCommands & {
   errors: Errors | undefined;
   changeFields: (changes: Partial<Fields>) => void;
   loadValues: (values: Values) => void;
-  toggleEditing: (log: WithId<Values>) => void;
+  startEditing: (log: WithId<Values>) => void;
 };
 
-type FormState<Fields> = { fields: Fields | null; editedLogId: Id | null; wasRefused: boolean };
-
-const INITIAL_STATE = { fields: null, editedLogId: null, wasRefused: false };
+type FormState<Fields> = { fields: Fields; editedLogId: Id | null; wasRefused: boolean };
 
 /** The form of both loggers: it adds a log, or edits or deletes an existing one. */
 export function useLogForm<Values, Fields, Errors>(
   options: LogFormOptions<Values, Fields, Errors>,
 ): LogForm<Values, Fields, Errors> {
-  const { suggestedFields, createFields, parseFields, onAdd, onEdit, deletedMessage } = options;
+  const { exerciseId, logIds, suggestedFields, createFields, parseFields } = options;
+  const { onAdd, onEdit, deletedMessage } = options;
   const { feedback } = useServices();
   const { applyEdit } = useDiaryActions();
   const offerUndo = useOfferUndo();
-  const [state, setState] = useState<FormState<Fields>>(INITIAL_STATE);
-  const fields = state.fields ?? suggestedFields;
+
+  // By exercise, so that typed values survive a switch to the other half of a superset.
+  const [stateByExercise, setStateByExercise] = useState<Partial<Record<Id, FormState<Fields>>>>(
+    {},
+  );
+  const savedState = stateByExercise[exerciseId];
+  // A deletion, an Undo or a new day can take away the log that is being edited.
+  const isStale = savedState?.editedLogId && !logIds.includes(savedState.editedLogId);
+  const {
+    fields = suggestedFields,
+    editedLogId = null,
+    wasRefused = false,
+  } = isStale ? {} : (savedState ?? {});
   const { values, errors } = parseFields(fields);
 
+  function saveState(state: FormState<Fields> | undefined): void {
+    setStateByExercise(states => ({ ...states, [exerciseId]: state }));
+  }
+
   function resetForm(): void {
-    setState(INITIAL_STATE);
+    saveState(undefined);
   }
 
   function changeFields(changes: Partial<Fields>): void {
-    setState(current => ({
-      ...current,
-      fields: { ...(current.fields ?? suggestedFields), ...changes },
-    }));
+    saveState({ fields: { ...fields, ...changes }, editedLogId, wasRefused });
   }
 
   function loadValues(loadedValues: Values): void {
-    setState(current => ({ ...current, fields: createFields(loadedValues) }));
+    saveState({ fields: createFields(loadedValues), editedLogId, wasRefused: false });
   }
 
-  function toggleEditing(log: WithId<Values>): void {
-    const editingState = { fields: createFields(log), editedLogId: log.id, wasRefused: false };
-    setState(current => (current.editedLogId === log.id ? INITIAL_STATE : editingState));
+  function startEditing(log: WithId<Values>): void {
+    saveState({ fields: createFields(log), editedLogId: log.id, wasRefused: false });
   }
 
   function submitForm(): void {
     if (values === null) {
-      setState({ ...state, wasRefused: true });
+      saveState({ fields, editedLogId, wasRefused: true });
       feedback.playHaptic('error');
       return;
     }
-    if (state.editedLogId === null) onAdd(values);
-    else onEdit({ ...values, id: state.editedLogId });
+    if (editedLogId === null) onAdd(values);
+    else onEdit({ ...values, id: editedLogId });
     resetForm();
     Keyboard.dismiss();
   }
@@ -88,17 +101,19 @@ export function useLogForm<Values, Fields, Errors>(
   function removeLog(logId: Id): void {
     applyEdit(context => deleteLog(context, logId));
     offerUndo(deletedMessage);
-    setState(current => (current.editedLogId === logId ? INITIAL_STATE : current));
+    setStateByExercise(states =>
+      states[exerciseId]?.editedLogId === logId ? { ...states, [exerciseId]: undefined } : states,
+    );
   }
 
   return {
     fields,
     values,
-    errors: state.wasRefused ? errors : undefined,
-    editedLogId: state.editedLogId,
+    errors: wasRefused ? errors : undefined,
+    editedLogId,
     changeFields,
     loadValues,
-    toggleEditing,
+    startEditing,
     submitForm,
     resetForm,
     removeLog,

@@ -1,4 +1,4 @@
-import { Row, Toggle, type IconSource } from '@chalkmark/ui';
+import { ToggleRow, type IconSource } from '@chalkmark/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,14 +13,12 @@ export function ToggleSettingRow({ setting, icon }: ToggleSettingRowProps): Reac
   const { t } = useTranslation();
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
-  const label = t(`settings.${setting}`);
   return (
-    <Row title={label} icon={icon}>
-      <Toggle
-        label={label}
-        isOn={settings[setting]}
-        onChange={isOn => updateSettings({ [setting]: isOn })}
-      />
-    </Row>
+    <ToggleRow
+      label={t(`settings.${setting}`)}
+      icon={icon}
+      isOn={settings[setting]}
+      onChange={isOn => updateSettings({ [setting]: isOn })}
+    />
   );
 }

@@ -40,7 +40,12 @@ export function SharePreviewScreen({ route }: ScreenProps<'SharePreview'>): Reac
       <PageContent tabIndex={0} className="justify-center">
         <View className="-mx-5 items-center">
           {/* Opaque and padded, because a transparent corner turns black in some apps. */}
-          <View ref={setView} collapsable={false} className="w-full max-w-108 bg-page p-5">
+          <View
+            ref={setView}
+            testID="share-card"
+            collapsable={false}
+            className="w-full max-w-108 bg-page p-5"
+          >
             <ShareCard date={date} />
           </View>
         </View>

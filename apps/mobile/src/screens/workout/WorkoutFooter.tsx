@@ -1,10 +1,10 @@
-import { Button, PageFooter } from '@chalkmark/ui';
+import { Button, IconButton, PageFooter } from '@chalkmark/ui';
 import Copy from 'lucide-react-native/icons/copy';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { RestBar } from '@/components/timer/RestBar';
 import { useApplyPlan } from '@/components/useApplyPlan';
@@ -15,6 +15,8 @@ import type { LocalDate } from '@/domain/model';
 import { useFormatters } from '@/formatting/FormattersContext';
 import { useDiary } from '@/stores/diaryHooks';
 
+const MIN_WIDTH_FOR_TWO_LABELS = 384;
+
 export function WorkoutFooter({ date }: { date: LocalDate }): ReactNode {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
@@ -23,11 +25,19 @@ export function WorkoutFooter({ date }: { date: LocalDate }): ReactNode {
   const diary = useDiary();
   const previousDate = findWorkoutDateBefore(diary, date);
   const canRepeat = previousDate !== undefined || diary.rows.routines.size > 0;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TWO_LABELS;
+  const repeatProps = {
+    label: t('workout.repeat'),
+    icon: Repeat,
+    variant: 'onPage',
+    onPress: () => navigation.navigate('Repeat', { date }),
+  } as const;
 
   return (
     <PageFooter>
       <RestBar />
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         <Button
           label={t('workout.copyPrevious')}
           caption={previousDate && formatDay(previousDate, 'shortWeekdayDayMonth', date)}
@@ -39,14 +49,7 @@ export function WorkoutFooter({ date }: { date: LocalDate }): ReactNode {
           }
           className="min-w-1/2 flex-1"
         />
-        {canRepeat && (
-          <Button
-            label={t('workout.repeat')}
-            icon={Repeat}
-            variant="onPage"
-            onPress={() => navigation.navigate('Repeat', { date })}
-          />
-        )}
+        {canRepeat && (isNarrow ? <IconButton {...repeatProps} /> : <Button {...repeatProps} />)}
       </View>
       <Button
         label={t('common.addExercise')}

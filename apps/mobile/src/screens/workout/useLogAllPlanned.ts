@@ -8,11 +8,12 @@ import { useServices } from '@/stores/StoresContext';
 
 export function useLogAllPlanned(date: LocalDate): () => void {
   const { t } = useTranslation();
-  const { feedback } = useServices();
+  const { crashReports, feedback } = useServices();
   const { applyEdit } = useDiaryActions();
   const offerUndo = useOfferUndo();
   return () => {
     applyEdit(context => logAllPlanned(context, date));
+    crashReports.leaveBreadcrumb({ type: 'set saved' });
     feedback.playHaptic('tick');
     offerUndo(t('workout.allLogged'));
   };

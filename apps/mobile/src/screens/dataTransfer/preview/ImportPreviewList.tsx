@@ -84,7 +84,9 @@ export function ImportPreviewList({
             groups={plan.adjusted}
             describeReason={reason => t(`importReport.adjusted.${reason}`)}
           />
-          {newExercises.length > 0 && <Section label={t('dataTransfer.newExercises')} />}
+          {newExercises.length > 0 && (
+            <Section label={t('dataTransfer.newExercisesLabel', { count: newExercises.length })} />
+          )}
         </View>
       }
       renderItem={({ item: exercise, index }) => (

@@ -17,14 +17,15 @@ export function ImportSummary({
   const { formatDay, formatExact } = useFormatters();
   const { dateSpan } = plan;
   const counts = [
-    { label: t('dataTransfer.workouts'), count: plan.workoutCount },
-    { label: t('workout.setsLabel', { count: plan.setCount }), count: plan.setCount },
-    { label: t('dataTransfer.newExercises'), count: plan.newExercises.length },
-    { label: t('dataTransfer.cardioLogs'), count: plan.cardioLogCount },
-  ];
+    { labelKey: 'dataTransfer.workoutsLabel', count: plan.workoutCount },
+    { labelKey: 'workout.setsLabel', count: plan.setCount },
+    { labelKey: 'dataTransfer.newExercisesLabel', count: plan.newExercises.length },
+    { labelKey: 'dataTransfer.cardioLogsLabel', count: plan.cardioLogCount },
+  ] as const;
   const figures = counts
     .filter(({ count }) => count > 0)
-    .map(({ label, count }) => ({ label, value: formatExact(count) }));
+    .map(({ labelKey, count }) => ({ label: t(labelKey, { count }), value: formatExact(count) }));
+  const spanDates = dateSpan ? [...new Set([dateSpan.firstDate, dateSpan.lastDate])] : [];
 
   return (
     <Panel className="gap-3 p-5">
@@ -33,9 +34,8 @@ export function ImportSummary({
           {t(`importReport.sources.${source}`)}
         </Text>
         <Text variant="heading">
-          {dateSpan
-            ? `${formatDay(dateSpan.firstDate, 'dayMonth')} – ${formatDay(dateSpan.lastDate, 'dayMonth')}`
-            : t('dataTransfer.nothingNew')}
+          {spanDates.map(date => formatDay(date, 'dayMonth')).join(' – ') ||
+            t('dataTransfer.nothingNew')}
         </Text>
       </View>
       {dateSpan && <FigureRow figures={figures} />}

@@ -10,9 +10,7 @@ import { createDateAxis } from './dateAxis';
 const DATE_LABEL_WIDTH = 72;
 
 function AxisLabel(props: ComponentProps<typeof Text>): ReactNode {
-  return (
-    <Text variant="tag" tone="quiet" maxFontSizeMultiplier={1.2} numberOfLines={1} {...props} />
-  );
+  return <Text variant="tag" tone="quiet" maxFontSizeMultiplier={1.2} {...props} />;
 }
 
 export function ValueLabels({ labels }: { labels: readonly string[] }): ReactNode {

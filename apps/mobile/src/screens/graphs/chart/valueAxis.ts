@@ -1,4 +1,5 @@
 const TARGET_SECTION_COUNT = 4;
+const FLAT_SPAN_FRACTION = 0.2;
 const STEP_MULTIPLIERS = [1, 2, 5, 10];
 
 export type ValueAxis = { min: number; max: number; ticks: number[] };
@@ -7,7 +8,8 @@ export type ValueAxis = { min: number; max: number; ticks: number[] };
 export function createValueAxis(values: readonly number[], minStep: number): ValueAxis {
   const lowest = Math.min(...values);
   const highest = Math.max(...values);
-  const roughStep = Math.max(1, (highest - lowest) / minStep / TARGET_SECTION_COUNT);
+  const span = highest - lowest || highest * FLAT_SPAN_FRACTION;
+  const roughStep = Math.max(1, span / minStep / TARGET_SECTION_COUNT);
   const magnitude = 10 ** Math.floor(Math.log10(roughStep));
   const multiplier = STEP_MULTIPLIERS.find(candidate => candidate * magnitude >= roughStep) ?? 10;
   const step = multiplier * magnitude * minStep;

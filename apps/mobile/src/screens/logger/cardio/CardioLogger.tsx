@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { listLogIds } from '@/domain/drafts';
 import { logCardio } from '@/domain/edits/logging';
 import { editCardioLog } from '@/domain/edits/logs';
 import type { CardioValues, Exercise, LocalDate, WithId } from '@/domain/model';
@@ -45,6 +46,8 @@ export function CardioLogger({
   }
 
   const form = useLogForm({
+    exerciseId: exercise.id,
+    logIds: [...listLogIds(session), ...listLogIds(draft)],
     suggestedFields: createCardioFields(draft?.cardioLogs[0], distanceUnit, formatInput),
     createFields: (log: CardioValues) => createCardioFields(log, distanceUnit, formatInput),
     parseFields: parseCardioFields,
@@ -60,7 +63,7 @@ export function CardioLogger({
       title={describeCardioLog(log)}
       isPlanned={index >= loggedCount}
       isEdited={log.id === form.editedLogId}
-      onPress={() => form.toggleEditing(log)}
+      onPress={log.id === form.editedLogId ? form.resetForm : () => form.startEditing(log)}
       onDelete={() => form.removeLog(log.id)}
     />
   );
@@ -68,6 +71,7 @@ export function CardioLogger({
   return (
     <>
       <LogList
+        key={exercise.id}
         exercise={exercise}
         lastSession={
           lastSession ? (

@@ -31,6 +31,7 @@ export function SetInputs({ form, children }: PropsWithChildren<{ form: SetForm 
   return (
     <>
       <WeightField
+        rule={NUMBER_RULES.weight}
         text={fields.weightText}
         error={errors?.weight}
         onChangeText={weightText => changeFields({ weightText })}
@@ -71,16 +72,17 @@ export function SetInputs({ form, children }: PropsWithChildren<{ form: SetForm 
           />
         </StepperRow>
       )}
-      <View className="-my-1.5 flex-row flex-wrap items-center justify-end gap-x-2 pl-2">
+      <View className="-my-1.5 min-h-10 flex-row flex-wrap items-center justify-end gap-x-2 pl-2">
         <View className="min-w-2/5 flex-1">{children}</View>
-        <QuietButton
-          label={t('logger.moreFields')}
-          icon={isExpanded ? ChevronUp : ChevronDown}
-          isIconTrailing
-          aria-expanded={isExpanded}
-          disabled={hasTag}
-          onPress={() => setIsExpandedByUser(!isExpanded)}
-        />
+        {!hasTag && (
+          <QuietButton
+            label={t('logger.moreFields')}
+            icon={isExpanded ? ChevronUp : ChevronDown}
+            isIconTrailing
+            aria-expanded={isExpanded}
+            onPress={() => setIsExpandedByUser(!isExpanded)}
+          />
+        )}
       </View>
     </>
   );

@@ -1,16 +1,18 @@
 import { Text } from '@chalkmark/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/shallow';
 
+import { listLogIds } from '@/domain/drafts';
 import { editSet } from '@/domain/edits/logs';
 import type { Exercise, LocalDate, SetValues, WithId } from '@/domain/model';
 import { suggestNextSet } from '@/domain/nextSet';
 import { findRecordSetIds } from '@/domain/records';
 import { useFormatters } from '@/formatting/FormattersContext';
-import { useDiary, useDiaryActions } from '@/stores/diaryHooks';
+import { useDiary, useDiaryActions, useDiaryState } from '@/stores/diaryHooks';
 import { useSettings } from '@/stores/settingsHooks';
 
-import { useEntryLogs } from '../useEntryLogs';
+import { selectEntryLogs, useEntryLogs } from '../useEntryLogs';
 import { createSetFields, parseSetFields } from './setFields';
 import { SetHints } from './SetHints';
 import { SetInputs } from './SetInputs';
@@ -27,19 +29,24 @@ export function SetLogger({ date, exercise }: { date: LocalDate; exercise: Exerc
   const { defaultUnit } = useSettings();
   const { applyEdit } = useDiaryActions();
   const entryKey = { date, exerciseId: exercise.id };
-  const entryLogs = useEntryLogs(entryKey);
-  const { session, draft, lastSession } = entryLogs;
+  const { session, draft, lastSession } = useEntryLogs(entryKey);
+  // Compared by value, so that logging the same set again does not render the fields.
+  const suggestedSet = useDiaryState(
+    useShallow(state => suggestNextSet(selectEntryLogs(state, entryKey), defaultUnit)),
+  );
   const diary = useDiary();
 
   const form = useLogForm({
-    suggestedFields: createSetFields(suggestNextSet(entryLogs, defaultUnit), formatInput),
+    exerciseId: exercise.id,
+    logIds: [...listLogIds(session), ...listLogIds(draft)],
+    suggestedFields: createSetFields(suggestedSet, formatInput),
     createFields: (set: SetValues) => createSetFields(set, formatInput),
     parseFields: parseSetFields,
     onAdd: useLogSet(date, exercise),
     onEdit: set => applyEdit(context => editSet(context, set)),
     deletedMessage: t('logger.setDeleted'),
   });
-  const { editedLogId, loadValues, toggleEditing, removeLog } = form;
+  const { editedLogId, loadValues, startEditing, resetForm, removeLog } = form;
   const recordSetIds = findRecordSetIds(diary, exercise.id);
   const loggedCount = session?.sets.length ?? 0;
 
@@ -51,7 +58,7 @@ export function SetLogger({ date, exercise }: { date: LocalDate; exercise: Exerc
       isPlanned={index >= loggedCount}
       isRecord={recordSetIds.has(set.id)}
       isEdited={set.id === editedLogId}
-      onPress={toggleEditing}
+      onPress={set.id === editedLogId ? resetForm : startEditing}
       onDelete={removeLog}
     />
   );
@@ -59,6 +66,7 @@ export function SetLogger({ date, exercise }: { date: LocalDate; exercise: Exerc
   return (
     <>
       <LogList
+        key={exercise.id}
         exercise={exercise}
         lastSession={
           lastSession ? (

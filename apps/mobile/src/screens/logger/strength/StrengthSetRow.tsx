@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SetTags } from '@/components/tags';
@@ -19,7 +19,8 @@ type StrengthSetRowProps = {
   onDelete: (setId: Id) => void;
 };
 
-export function StrengthSetRow({
+// The compiler does not memoize the elements of a mapped list.
+export const StrengthSetRow = memo(function StrengthSetRow({
   set,
   ordinal,
   isPlanned,
@@ -48,4 +49,4 @@ export function StrengthSetRow({
       <SetTags set={set} isRecord={isRecord} />
     </LogRow>
   );
-}
+});

@@ -19,14 +19,14 @@ async function isDailyBackupOutdated(files: BackupFileService, diary: Diary): Pr
 }
 
 /** Refreshes the latest training day's backup in a pause after the diary has changed. */
-export function DailyBackupTask({ isPaused }: { isPaused: boolean }): null {
+export function useDailyBackup(isEnabled: boolean): void {
   const stores = useStores();
   const diary = useDiary();
   const isForeground = useIsForeground();
   const checkedDiaryRef = useRef(diary);
 
   useEffect(() => {
-    if (isPaused || !isForeground || diary.workoutDates.length === 0) return;
+    if (!isEnabled || !isForeground || diary.workoutDates.length === 0) return;
 
     async function refreshBackup(): Promise<void> {
       const hasChanged = diary !== checkedDiaryRef.current;
@@ -38,7 +38,5 @@ export function DailyBackupTask({ isPaused }: { isPaused: boolean }): null {
 
     // A failure needs no message: the diary itself is stored, and the next pause tries again.
     return scheduleIdleTask(() => void refreshBackup().catch(() => undefined));
-  }, [stores, diary, isPaused, isForeground]);
-
-  return null;
+  }, [stores, diary, isEnabled, isForeground]);
 }
