@@ -26,4 +26,5 @@ export const PHONE_OPTIONS = {
   hasTouch: true,
   isMobile: true,
   locale: 'en-GB',
+  permissions: ['notifications'],
 };
