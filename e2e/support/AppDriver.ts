@@ -1,4 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 
 type Name = string | RegExp;
 
@@ -59,10 +62,14 @@ export class AppDriver {
     await this.tapButton('Add set');
   }
 
+  /** Goes through a real file, because Playwright decodes a buffer on the page's main thread. */
   async pickFile(name: string, text: string): Promise<void> {
+    const directory = join('test-results', randomUUID());
+    mkdirSync(directory, { recursive: true });
+    writeFileSync(join(directory, name), text);
     const fileChooser = this.page.waitForEvent('filechooser');
     await this.tapButton('Choose a file');
-    await (await fileChooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
+    await (await fileChooser).setFiles(join(directory, name));
   }
 
   /** Taps `buttonName` and returns the path of the file that it downloads. */

@@ -19,7 +19,7 @@ export { SearchBox } from './forms/SearchBox';
 export { TextField } from './forms/TextField';
 export { Card } from './layout/Card';
 export { FittedScrollView } from './layout/FittedScrollView';
-export { Page, PageContent, PageFooter } from './layout/Page';
+export { Page, PageContent, PageFooter, useIsKeyboardVisible } from './layout/Page';
 export { Panel } from './layout/Panel';
 export { Section } from './layout/Section';
 export { TitleBar, type TitleBarProps } from './layout/TitleBar';

@@ -39,7 +39,7 @@ export const TABULAR_DIGITS: TextStyle = { fontVariant: ['tabular-nums'] };
 /** Text that is already large grows less, as in both systems' own type scales. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   pageTitle: 1.3,
-  title: 1.5,
+  title: 1.25,
   figure: 1.5,
   largeFigure: 1.2,
   hugeFigure: 1,

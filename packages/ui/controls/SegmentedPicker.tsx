@@ -10,6 +10,8 @@ type SegmentedPickerProps<Value> = {
   getOptionLabel: (option: Value) => string;
   value: Value | undefined;
   onChange: (value: Value) => void;
+  /** As wide as its labels. On a phone, options that can grow take all the width there is. */
+  isInline?: boolean;
 };
 
 export function SegmentedPicker<Value extends string | number>({
@@ -18,6 +20,7 @@ export function SegmentedPicker<Value extends string | number>({
   getOptionLabel,
   value,
   onChange,
+  isInline = false,
 }: SegmentedPickerProps<Value>): ReactNode {
   return (
     <View
@@ -32,7 +35,7 @@ export function SegmentedPicker<Value extends string | number>({
           aria-checked={option === value}
           hitSlop={{ top: 4, bottom: 4 }}
           onPress={() => onChange(option)}
-          className={`min-h-10 min-w-12 grow items-center justify-center rounded-full px-1.5 xs:min-w-14 xs:px-2 ${option === value ? 'bg-primary' : ''}`}
+          className={`min-h-10 min-w-12 items-center justify-center rounded-full px-1.5 xs:min-w-14 xs:px-2 ${isInline ? '' : 'grow'} ${option === value ? 'bg-primary' : ''}`}
         >
           <Text variant="smallControl" tone={option === value ? 'page' : 'primary'}>
             {getOptionLabel(option)}

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 
+import { useAutoFocus } from './useAutoFocus';
 import { getMaxFontScale, TABULAR_DIGITS, Text } from '../content/Text';
 import { useColor } from '../theme/colors';
 
 export type NumberInputProps = {
   label: string;
+  /** For the button that iOS shows above the keypad. */
+  doneLabel: string;
   text: string;
   onChangeText: (text: string) => void;
   isDecimal?: boolean;
@@ -20,6 +23,7 @@ export type NumberInputProps = {
 /** A keypad field in a capsule. It holds text, so that a half-typed number is never altered. */
 export function NumberInput({
   label,
+  doneLabel,
   text,
   onChangeText,
   isDecimal,
@@ -30,31 +34,29 @@ export function NumberInput({
   leading,
   trailing,
 }: NumberInputProps): ReactNode {
+  const inputRef = useAutoFocus(autoFocus);
+  const surfaceClass = isInvalid ? 'border-error bg-emphasis-wash' : 'border-recess bg-recess';
+  // The input's frame must not follow its text: Android selects all text again on a new layout.
   return (
     <View
-      className={`min-h-14 max-w-full grow-1000 flex-row items-center rounded-full ${isInvalid ? 'border border-error bg-emphasis-wash' : 'bg-recess'}`}
+      className={`min-h-14 grow-1000 basis-0 flex-row items-center rounded-full border ${leading ? 'min-w-[8rem]' : ''} ${surfaceClass}`}
     >
       {leading}
-      <View className="shrink grow justify-center self-stretch overflow-hidden">
-        {/* An invisible copy gives the field its width, so a row wraps before digits are clipped. */}
-        <Text aria-hidden variant="figure" isTabular numberOfLines={1} className="px-0.5 opacity-0">
-          {text || placeholder}
-        </Text>
-        <TextInput
-          aria-label={label}
-          value={text}
-          onChangeText={onChangeText}
-          autoFocus={autoFocus}
-          placeholder={placeholder}
-          placeholderTextColor={useColor('quiet')}
-          inputMode={isDecimal ? 'decimal' : 'numeric'}
-          enterKeyHint="done"
-          selectTextOnFocus
-          maxFontSizeMultiplier={getMaxFontScale('figure')}
-          style={TABULAR_DIGITS}
-          className={`absolute size-full p-0 text-(length:--text-2xl) font-extrabold text-primary web:outline-none ${suffix ? 'text-right' : 'text-center'}`}
-        />
-      </View>
+      <TextInput
+        ref={inputRef}
+        aria-label={label}
+        value={text}
+        onChangeText={onChangeText}
+        placeholder={placeholder}
+        placeholderTextColor={useColor('quiet')}
+        inputMode={isDecimal ? 'decimal' : 'numeric'}
+        enterKeyHint="done"
+        inputAccessoryViewButtonLabel={doneLabel}
+        selectTextOnFocus
+        maxFontSizeMultiplier={getMaxFontScale('figure')}
+        style={TABULAR_DIGITS}
+        className={`w-[3rem] grow self-stretch p-0 text-(length:--text-2xl) font-extrabold text-primary web:outline-none ${suffix ? 'text-right' : 'text-center'}`}
+      />
       {suffix ? (
         <Text aria-hidden variant="smallControl" tone="quiet" className="grow pl-1">
           {suffix}

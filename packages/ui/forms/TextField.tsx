@@ -3,17 +3,20 @@ import type { ReactNode } from 'react';
 import { View, type TextInputProps } from 'react-native';
 
 import { FieldError } from './FieldError';
+import { useAutoFocus } from './useAutoFocus';
 import { getMaxFontScale, Text } from '../content/Text';
 
 type TextFieldProps = Omit<TextInputProps, 'className'> & { label: string; errorMessage?: string };
 
-export function TextField({ label, errorMessage, ...props }: TextFieldProps): ReactNode {
+export function TextField({ label, errorMessage, autoFocus, ...props }: TextFieldProps): ReactNode {
+  const inputRef = useAutoFocus(autoFocus);
   return (
     <View className="gap-2">
       <Text aria-hidden variant="sectionLabel" tone="quiet" className="px-3">
         {label}
       </Text>
       <Input
+        ref={inputRef}
         aria-label={label}
         variant="secondary"
         isInvalid={errorMessage !== undefined}

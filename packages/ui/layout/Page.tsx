@@ -5,6 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FittedScrollView } from './FittedScrollView';
 
+export function useIsKeyboardVisible(): boolean {
+  return useKeyboardState(state => state.isVisible);
+}
+
 /** The frame of a screen: clear of the system bars and the keyboard, and a column on tablets. */
 export function Page({ children }: PropsWithChildren): ReactNode {
   const { top, right, bottom, left } = useSafeAreaInsets();
@@ -39,7 +43,7 @@ export function PageContent({ className = 'gap-3', ...props }: PageContentProps)
 /** Pinned below the content. If it overflows, its end, the main action, stays visible. */
 export function PageFooter({ children }: PropsWithChildren): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
-  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const scrollToEnd = (): void => scrollViewRef.current?.scrollToEnd({ animated: false });
   // Large text must leave room for the content, except while the user is typing into the footer.
   return (

@@ -27,7 +27,7 @@ export function showToast(message: string, action?: ToastAction): () => void {
   };
   const toastId = toast.custom(
     <View className="w-full max-w-160 self-center px-5">
-      <Panel className="min-h-13 flex-row flex-wrap items-center justify-end border border-panel-control px-1">
+      <Panel className="min-h-13 flex-row flex-wrap content-center items-center justify-end border border-panel-control px-1">
         <Text role="status" variant="control" className="min-w-1/2 flex-1 px-4 py-3">
           {message}
         </Text>
@@ -65,6 +65,8 @@ export function ToastHost(): ReactNode {
       position="top-center"
       offset={insets.top + TITLE_BAR_HEIGHT}
       visibleToasts={1}
+      // That overlay is modal to VoiceOver, which would be trapped in each toast.
+      fullWindowOverlay={false}
       animation={TOAST_ANIMATION}
     />
   );

@@ -30,8 +30,12 @@ export function getPaceUnit(distanceUnit: DistanceUnit): string {
   return `/${distanceUnit}`;
 }
 
+/** The result is never split across lines. */
 function joinWords(words: readonly (string | number | false)[]): string {
-  return words.filter(word => word !== false).join(NO_BREAK_SPACE);
+  return words
+    .filter(word => word !== false)
+    .join(' ')
+    .replaceAll(' ', NO_BREAK_SPACE);
 }
 
 export function createLogFormatters(
@@ -39,11 +43,8 @@ export function createLogFormatters(
   { formatExact, formatRounded }: NumberFormatters,
 ): LogFormatters {
   function describeSet({ weight, unit, reps }: SetValues): string {
-    return joinWords([
-      weight === 0 ? t('common.bodyweight') : formatExact(weight, unit),
-      '×',
-      reps,
-    ]);
+    const load = weight === 0 ? t('common.bodyweight') : formatExact(weight, unit);
+    return `${load} ${joinWords(['×', reps])}`;
   }
 
   function describeSets(sets: readonly SetValues[]): string[] {

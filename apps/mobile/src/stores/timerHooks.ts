@@ -1,5 +1,3 @@
-import { useStore } from 'zustand';
-
 import {
   adjustTimer,
   finishTimer,
@@ -12,6 +10,7 @@ import {
 } from '@/domain/timer';
 
 import { useStores } from './StoresContext';
+import { useScreenStore } from './useScreenStore';
 
 type TimerActions = {
   startRest: (presetSec: number) => void;
@@ -24,7 +23,11 @@ type TimerActions = {
 };
 
 export function useTimerState(): TimerState {
-  return useStore(useStores().timerStore);
+  return useScreenStore(useStores().timerStore, timer => timer);
+}
+
+export function useTimerStatus(): TimerState['status'] {
+  return useScreenStore(useStores().timerStore, timer => timer.status);
 }
 
 export function useTimerActions(): TimerActions {

@@ -1,5 +1,6 @@
 import { FieldError, NumberInput } from '@chalkmark/ui';
 import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { NumberRule } from '@/domain/limits';
 import { parseNumberInput } from '@/domain/numberInput';
@@ -27,6 +28,7 @@ export function NumberDialog({
   onSave,
   children,
 }: NumberDialogProps): ReactNode {
+  const { t } = useTranslation();
   const { formatInput, describeNumberError } = useFormatters();
   const field = useDialogField(
     initialValue === undefined ? '' : formatInput(initialValue),
@@ -45,6 +47,7 @@ export function NumberDialog({
         suffix={unit}
         text={field.text}
         onChangeText={field.changeText}
+        doneLabel={t('common.done')}
         isDecimal={rule.step < 1}
         isInvalid={field.errorMessage !== undefined}
         autoFocus

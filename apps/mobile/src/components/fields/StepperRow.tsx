@@ -47,6 +47,7 @@ export function StepperRow({
       <NumberStepper
         decreaseLabel={t('common.decrease', { label })}
         increaseLabel={t('common.increase', { label })}
+        doneLabel={t('common.done')}
         isDecimal={rule.step < 1}
         isInvalid={error !== undefined}
         onStep={stepValue}

@@ -7,9 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { EntryKey } from '@/domain/model';
-import type { TimerState } from '@/domain/timer';
 import { formatSeconds } from '@/formatting/numberFormatters';
-import { useTimerActions, useTimerState } from '@/stores/timerHooks';
+import { useTimerActions, useTimerState, useTimerStatus } from '@/stores/timerHooks';
 
 import { AdjustRestButton } from './AdjustRestButton';
 import { useRemainingSec } from './useRemainingSec';
@@ -17,14 +16,16 @@ import { useStackNavigation } from '../useStackNavigation';
 
 const ADJUST_BUTTON_CLASS = 'min-h-12 min-w-12 bg-panel-control';
 
-function RestClock({ timer }: { timer: TimerState }): ReactNode {
+function RestClock(): ReactNode {
+  const timer = useTimerState();
   const { t } = useTranslation();
   const remainingSec = useRemainingSec(timer);
-  const status = t(timer.status === 'paused' ? 'timer.pausedSuffix' : 'timer.restSuffix');
-  return <Figure value={formatSeconds(remainingSec)} unit={status} isTabular />;
+  const suffix = t(timer.status === 'paused' ? 'timer.pausedSuffix' : 'timer.restSuffix');
+  return <Figure value={formatSeconds(remainingSec)} unit={suffix} isTabular />;
 }
 
-function RestProgress({ timer }: { timer: TimerState }): ReactNode {
+function RestProgress(): ReactNode {
+  const timer = useTimerState();
   const percentage = (useRemainingSec(timer) / timer.totalSec) * 100;
   return <View className="absolute bottom-0 h-0.75 bg-line" style={{ width: `${percentage}%` }} />;
 }
@@ -33,16 +34,16 @@ function RestProgress({ timer }: { timer: TimerState }): ReactNode {
 export function RestBar({ entryKey }: { entryKey?: EntryKey }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const timer = useTimerState();
+  const status = useTimerStatus();
   const { pauseRest, resumeRest, stopRest } = useTimerActions();
-  if (timer.status === 'idle') return null;
+  if (status === 'idle') return null;
 
-  const isDone = timer.status === 'done';
+  const isDone = status === 'done';
   const mainAction = {
     running: { label: t('timer.pause'), icon: Pause, onPress: pauseRest },
     paused: { label: t('timer.resume'), icon: Play, onPress: resumeRest },
     done: { label: t('common.dismiss'), icon: X, onPress: stopRest },
-  }[timer.status];
+  }[status];
 
   return (
     <Panel className="overflow-hidden">
@@ -58,14 +59,14 @@ export function RestBar({ entryKey }: { entryKey?: EntryKey }): ReactNode {
               {t('timer.done')}
             </Text>
           ) : (
-            <RestClock timer={timer} />
+            <RestClock />
           )}
         </PressTarget>
         {!isDone && <AdjustRestButton direction={-1} className={ADJUST_BUTTON_CLASS} />}
         {!isDone && <AdjustRestButton direction={1} className={ADJUST_BUTTON_CLASS} />}
         <IconButton variant="onPanel" {...mainAction} />
       </View>
-      {!isDone && <RestProgress timer={timer} />}
+      {!isDone && <RestProgress />}
     </Panel>
   );
 }

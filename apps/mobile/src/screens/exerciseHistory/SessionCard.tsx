@@ -34,7 +34,10 @@ export function SessionCard({ session, recordSetIds }: SessionCardProps): ReactN
       </Text>
       <View className="gap-0.5">
         {session.sets.map((set, index) => (
-          <View key={index} className="min-h-6 flex-row flex-wrap items-center gap-x-2">
+          <View
+            key={index}
+            className="min-h-6 flex-row flex-wrap content-center items-center gap-x-2"
+          >
             <Text>{describeSet(set)}</Text>
             <SetTags set={set} isRecord={recordSetIds.has(set.id)} />
           </View>

@@ -1,4 +1,4 @@
-import { FittedScrollView, PressTarget, Text } from '@chalkmark/ui';
+import { FittedScrollView, PressTarget, Text, useIsKeyboardVisible } from '@chalkmark/ui';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
@@ -56,7 +56,9 @@ export function ExerciseSwitcher({ date, selectedId, onSelect }: ExerciseSwitche
       listDayEntries(diary, drafts, date).map(({ exercise }) => exercise),
     ),
   );
-  if (exercises.every(exercise => exercise.id === selectedId)) return null;
+  // With the keyboard open, a small phone needs the height for the fields.
+  const isKeyboardVisible = useIsKeyboardVisible();
+  if (isKeyboardVisible || exercises.every(exercise => exercise.id === selectedId)) return null;
 
   function scrollToChip(x: number): void {
     scrollViewRef.current?.scrollTo({ x: Math.max(0, x - SELECTED_CHIP_OFFSET), animated: false });

@@ -1,4 +1,4 @@
-import { PageContent, QuietButton, useDialog } from '@chalkmark/ui';
+import { PageContent, QuietButton, Text, useDialog } from '@chalkmark/ui';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +14,7 @@ const SCROLL_MARGIN = 24;
 
 type LogListProps = {
   exercise: Exercise;
+  hint: string | undefined;
   lastSession: ReactNode;
   loggedRows: ReactNode;
   plannedRows: ReactNode;
@@ -22,6 +23,7 @@ type LogListProps = {
 /** The scrolling part of a logger. It keeps the newest logged row in view. */
 export function LogList({
   exercise,
+  hint,
   lastSession,
   loggedRows,
   plannedRows,
@@ -59,6 +61,11 @@ export function LogList({
       className="gap-2"
     >
       <View onLayout={event => handleLayout('logged', event)} className="gap-2">
+        {hint ? (
+          <Text tone="quiet" className="px-1">
+            {hint}
+          </Text>
+        ) : null}
         {lastSession}
         {loggedRows}
       </View>

@@ -56,39 +56,43 @@ export function useLogForm<Values, Fields, Errors>(
   const [stateByExercise, setStateByExercise] = useState<Partial<Record<Id, FormState<Fields>>>>(
     {},
   );
-  const savedState = stateByExercise[exerciseId];
-  // A deletion, an Undo or a new day can take away the log that is being edited.
-  const isStale = savedState?.editedLogId && !logIds.includes(savedState.editedLogId);
-  const {
-    fields = suggestedFields,
-    editedLogId = null,
-    wasRefused = false,
-  } = isStale ? {} : (savedState ?? {});
+  const initialState = { fields: suggestedFields, editedLogId: null, wasRefused: false };
+  const { fields, editedLogId, wasRefused } = stateByExercise[exerciseId] ?? initialState;
   const { values, errors } = parseFields(fields);
 
-  function saveState(state: FormState<Fields> | undefined): void {
+  function updateState(update: (state: FormState<Fields>) => FormState<Fields>): void {
+    setStateByExercise(states => ({
+      ...states,
+      [exerciseId]: update(states[exerciseId] ?? initialState),
+    }));
+  }
+
+  function replaceState(state: FormState<Fields> | undefined): void {
     setStateByExercise(states => ({ ...states, [exerciseId]: state }));
   }
 
   function resetForm(): void {
-    saveState(undefined);
+    replaceState(undefined);
   }
 
+  // A deletion, an Undo or a new day can take away the log that is being edited.
+  if (editedLogId !== null && !logIds.includes(editedLogId)) resetForm();
+
   function changeFields(changes: Partial<Fields>): void {
-    saveState({ fields: { ...fields, ...changes }, editedLogId, wasRefused });
+    updateState(state => ({ ...state, fields: { ...state.fields, ...changes } }));
   }
 
   function loadValues(loadedValues: Values): void {
-    saveState({ fields: createFields(loadedValues), editedLogId, wasRefused: false });
+    changeFields(createFields(loadedValues));
   }
 
   function startEditing(log: WithId<Values>): void {
-    saveState({ fields: createFields(log), editedLogId: log.id, wasRefused: false });
+    replaceState({ fields: createFields(log), editedLogId: log.id, wasRefused: false });
   }
 
   function submitForm(): void {
     if (values === null) {
-      saveState({ fields, editedLogId, wasRefused: true });
+      updateState(state => ({ ...state, wasRefused: true }));
       feedback.playHaptic('error');
       return;
     }
@@ -101,9 +105,6 @@ export function useLogForm<Values, Fields, Errors>(
   function removeLog(logId: Id): void {
     applyEdit(context => deleteLog(context, logId));
     offerUndo(deletedMessage);
-    setStateByExercise(states =>
-      states[exerciseId]?.editedLogId === logId ? { ...states, [exerciseId]: undefined } : states,
-    );
   }
 
   return {

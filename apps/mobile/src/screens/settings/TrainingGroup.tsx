@@ -23,6 +23,7 @@ export function TrainingGroup(): ReactNode {
       <RowGroup>
         <Row title={t('settings.defaultUnit')} icon={Weight}>
           <SegmentedPicker
+            isInline
             label={t('settings.defaultUnit')}
             options={WEIGHT_UNITS}
             getOptionLabel={unit => unit}

@@ -1,19 +1,43 @@
 import { NumberInput, Text } from '@chalkmark/ui';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FIELD_ACCESSORY_CLASS, FieldRow } from '@/components/fields/FieldRow';
+import { FieldRow } from '@/components/fields/FieldRow';
 import { UnitChip } from '@/components/fields/UnitChip';
 import { useFormatters } from '@/formatting/FormattersContext';
 
 import type { CardioForm } from './cardioFields';
 
-function FieldLabel({ text }: { text: string }): ReactNode {
+type CardioInputProps = Pick<
+  ComponentProps<typeof NumberInput>,
+  'label' | 'suffix' | 'placeholder'
+> & {
+  form: CardioForm;
+  name: 'minutes' | 'seconds' | 'distance' | 'calories';
+  /** Shown inside the field, before the number. */
+  caption?: string;
+};
+
+function CardioInput({ form, name, caption, ...props }: CardioInputProps): ReactNode {
+  const { t } = useTranslation();
+  const fieldName = `${name}Text` as const;
   return (
-    <Text aria-hidden variant="smallControl" tone="quiet" className="pl-5">
-      {text}
-    </Text>
+    <NumberInput
+      text={form.fields[fieldName]}
+      onChangeText={text => form.changeFields({ [fieldName]: text })}
+      isInvalid={form.errors?.[name] !== undefined}
+      isDecimal={name === 'distance'}
+      doneLabel={t('common.done')}
+      leading={
+        caption ? (
+          <Text aria-hidden variant="smallControl" tone="quiet" className="pl-4">
+            {caption}
+          </Text>
+        ) : null
+      }
+      {...props}
+    />
   );
 }
 
@@ -31,34 +55,29 @@ export function CardioInputs({ form }: { form: CardioForm }): ReactNode {
           durationPartError ? describeNumberError(durationPartError) : durationRangeMessage
         }
       >
-        <NumberInput
+        <CardioInput
+          form={form}
+          name="minutes"
           label={t('logger.minutes')}
-          leading={<FieldLabel text={t('metrics.duration')} />}
+          caption={t('metrics.duration')}
           suffix={t('common.minuteUnit')}
-          text={fields.minutesText}
-          isInvalid={errors?.minutes !== undefined}
-          onChangeText={minutesText => changeFields({ minutesText })}
         />
-        <View className={FIELD_ACCESSORY_CLASS}>
-          <NumberInput
+        <View className="w-[32%] min-w-[5rem]">
+          <CardioInput
+            form={form}
+            name="seconds"
             label={t('logger.seconds')}
             suffix={t('common.secondUnit')}
-            text={fields.secondsText}
-            isInvalid={errors?.seconds !== undefined}
-            onChangeText={secondsText => changeFields({ secondsText })}
           />
         </View>
       </FieldRow>
       <FieldRow errorMessage={errors?.distance && describeNumberError(errors.distance)}>
-        <NumberInput
+        <CardioInput
+          form={form}
+          name="distance"
           label={t('metrics.distance')}
-          leading={<FieldLabel text={t('metrics.distance')} />}
-          suffix={fields.distanceUnit}
+          caption={t('metrics.distance')}
           placeholder="–"
-          isDecimal
-          text={fields.distanceText}
-          isInvalid={errors?.distance !== undefined}
-          onChangeText={distanceText => changeFields({ distanceText })}
         />
         <UnitChip
           unit={fields.distanceUnit}
@@ -66,14 +85,13 @@ export function CardioInputs({ form }: { form: CardioForm }): ReactNode {
         />
       </FieldRow>
       <FieldRow errorMessage={errors?.calories && describeNumberError(errors.calories)}>
-        <NumberInput
+        <CardioInput
+          form={form}
+          name="calories"
           label={t('metrics.calories')}
-          leading={<FieldLabel text={t('metrics.calories')} />}
+          caption={t('metrics.calories')}
           suffix={t('common.calorieUnit')}
           placeholder="–"
-          text={fields.caloriesText}
-          isInvalid={errors?.calories !== undefined}
-          onChangeText={caloriesText => changeFields({ caloriesText })}
         />
       </FieldRow>
     </>

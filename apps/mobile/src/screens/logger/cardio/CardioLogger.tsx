@@ -1,4 +1,3 @@
-import { Text } from '@chalkmark/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -73,20 +72,15 @@ export function CardioLogger({
       <LogList
         key={exercise.id}
         exercise={exercise}
+        hint={session || lastSession ? undefined : t('logger.firstCardioSession')}
         lastSession={
-          lastSession ? (
+          lastSession && (
             <LastSession
               date={lastSession.date}
               logs={lastSession.cardioLogs}
               describeLogs={logs => logs.map(describeCardioLog)}
               onLoad={form.loadValues}
             />
-          ) : (
-            !session && (
-              <Text tone="quiet" className="px-1">
-                {t('logger.firstCardioSession')}
-              </Text>
-            )
           )
         }
         loggedRows={session?.cardioLogs.map(renderRow)}

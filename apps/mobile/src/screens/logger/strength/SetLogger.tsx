@@ -1,4 +1,3 @@
-import { Text } from '@chalkmark/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/shallow';
@@ -68,20 +67,15 @@ export function SetLogger({ date, exercise }: { date: LocalDate; exercise: Exerc
       <LogList
         key={exercise.id}
         exercise={exercise}
+        hint={session || lastSession ? undefined : t('logger.firstSession')}
         lastSession={
-          lastSession ? (
+          lastSession && (
             <LastSession
               date={lastSession.date}
               logs={lastSession.sets}
               describeLogs={describeSets}
               onLoad={set => loadValues({ ...set, rpe: undefined })}
             />
-          ) : (
-            !session && (
-              <Text tone="quiet" className="px-1">
-                {t('logger.firstSession')}
-              </Text>
-            )
           )
         }
         loggedRows={session?.sets.map(renderRow)}
