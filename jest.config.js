@@ -6,7 +6,6 @@ const TRANSPILED_PACKAGES = [
   '@?react-native',
   '@?expo',
   '@react-navigation',
-  '@shopify/flash-list',
   'gifted-charts-core',
   'heroui-native',
   'lucide-react-native',

@@ -56,6 +56,9 @@ test.each([
   ['press incl', ['Incline Bench Press']],
   [' DEVELOPPE ', ['Développé couché']],
   ['(', []],
+  ['benchpress', ['Bench Press', 'Incline Bench Press']],
+  ['incline-bench', ['Incline Bench Press']],
+  ['inclines', ['Incline Bench Press']],
 ])('a search for %j finds %j', (query, expectedNames) => {
   const rows = ['Incline Bench Press', 'Bench Press', 'Développé couché'].map(name => ({ name }));
   expect(listNames(searchByName(rows, query))).toEqual(expectedNames);

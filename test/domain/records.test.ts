@@ -40,6 +40,10 @@ test('a first session sets no record', () => {
   expect(listRecords([], [createSet(60, 5), createSet(100, 5)])).toEqual([]);
 });
 
+test('the same load, rounded into the other unit, is no record', () => {
+  expect(listRecords([createSet(110, 12, { unit: 'lb' })], [createSet(50, 12)])).toEqual([]);
+});
+
 test('repeating a record is no second record', () => {
   const records = listRecords([createSet(100, 5)], [createSet(105, 5), createSet(105, 5)]);
   expect(records).toMatchObject([{ order: 0 }]);
@@ -75,7 +79,7 @@ test('all-time bests leave out warm-ups, except from volume', () => {
 describe('the hint after 100 kg × 5', () => {
   const builder = createSquatDiary();
   const findTarget = date =>
-    findOneRepMaxToBeat(builder.diary, getEntryKey(builder, date, 'Squat'));
+    findOneRepMaxToBeat(builder.diary, getEntryKey(builder, date, 'Squat'), 'kg');
 
   test.each([
     [100, 6],

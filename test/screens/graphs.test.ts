@@ -215,7 +215,7 @@ describe('selector', () => {
     );
     await pressButton('Squat', 'Weekly sets');
 
-    expect(screen.getByText('3 this week · usually 1.5')).toBeOnTheScreen();
+    expect(screen.getByText('3 this week · average 1.5')).toBeOnTheScreen();
     expect(screen.getByLabelText('Sets per week, oldest first: 1, 2, 3')).toBeOnTheScreen();
   });
 });

@@ -219,3 +219,10 @@ describe('Exercise History', () => {
     expect(describeButton('Squat')).toBe('Squat | Legs · 2 sessions');
   });
 });
+
+test('a session in Exercise History opens for editing', async () => {
+  await launchLogger('Squat', createSquatDiary());
+  await pressButton('Exercise History', /^Edit Wednesday/);
+
+  expect(describeLogRows()).toHaveLength(3);
+});

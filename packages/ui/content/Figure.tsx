@@ -36,6 +36,8 @@ export function Figure({ value, unit, isLarge = false, isTabular, tone }: Figure
 type FigureRowProps = { figures: readonly LabelledFigure[]; isCompact?: boolean };
 
 export function FigureRow({ figures, isCompact = false }: FigureRowProps): ReactNode {
+  // Several lines keep three aligned columns. A single line shares the width.
+  const widthClass = figures.length > 3 ? 'min-w-[30%]' : 'min-w-1/4 grow';
   return (
     <View className="flex-row flex-wrap gap-3">
       {figures.map(({ label, value, unit }) => {
@@ -46,7 +48,7 @@ export function FigureRow({ figures, isCompact = false }: FigureRowProps): React
             accessible
             role="group"
             aria-label={`${label}, ${text}`}
-            className={`max-w-full grow ${isCompact ? 'min-w-1/5' : 'min-w-1/4'}`}
+            className={`max-w-full ${isCompact ? 'min-w-1/5 grow' : widthClass}`}
           >
             {isCompact ? (
               <Text variant="strong">{text}</Text>

@@ -1,6 +1,6 @@
 import type { ViewStyle } from 'react-native';
 
-/** The padding of `PageContent`, for third-party lists that take no class name. */
+/** The padding of `PageContent`, for lists. */
 export const LIST_CONTENT_STYLE: ViewStyle = {
   paddingHorizontal: 20,
   paddingTop: 4,

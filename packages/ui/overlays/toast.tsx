@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 
+import { useToastClearance } from './toastClearance';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
 import { Panel } from '../layout/Panel';
 
-const TITLE_BAR_HEIGHT = 76;
+const MIN_OFFSET = 16;
 const MESSAGE_DURATION_MS = 5000;
 const ACTION_DURATION_MS = 8000;
 const MIN_DURATION_MS = 500;
@@ -57,13 +59,16 @@ export function dismissEarlierToast(): void {
   if (lastShownAt > 0 && Date.now() - lastShownAt > MIN_DURATION_MS) dismissAllToasts();
 }
 
-/** Shows toasts below the title bar, where they cover neither its buttons nor the main action. */
+/** Shows toasts above the footer and the keyboard: within reach, and clear of the main action. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(state => state.height);
+  const { footerHeight } = useToastClearance();
   return (
     <Toaster
-      position="top-center"
-      offset={insets.top + TITLE_BAR_HEIGHT}
+      position="bottom-center"
+      offset={Math.max(insets.bottom, keyboardHeight) + Math.max(footerHeight, MIN_OFFSET)}
+      swipeToDismissDirection="left"
       visibleToasts={1}
       // That overlay is modal to VoiceOver, which would be trapped in each toast.
       fullWindowOverlay={false}

@@ -1,5 +1,5 @@
 import { IconButton, Page, TitleBar, type TitleBarProps } from '@chalkmark/ui';
-import { DrawerActions, useNavigation } from '@react-navigation/native';
+import { DrawerActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Menu from 'lucide-react-native/icons/menu';
 import type { PropsWithChildren, ReactNode } from 'react';
@@ -12,6 +12,7 @@ type ScreenFrameProps = PropsWithChildren<Pick<TitleBarProps, 'title' | 'caption
 export function ScreenFrame({ title, caption, actions, children }: ScreenFrameProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const isTopLevel = navigation.getState()?.type === 'drawer';
 
   function openMenu(): void {
@@ -29,7 +30,7 @@ export function ScreenFrame({ title, caption, actions, children }: ScreenFramePr
     />
   );
   return (
-    <Page>
+    <Page isActive={isFocused}>
       <TitleBar
         title={title}
         caption={caption}

@@ -22,8 +22,8 @@ export function useApplyPlan(): (createPlan: (context: EditContext) => PlanEdit)
             names: skippedExercises.map(exercise => exercise.name).join(', '),
           })
         : undefined;
+    const plannedMessage = t('workout.plannedExercises', { count: plannedExerciseCount });
     if (plannedExerciseCount === 0) showToast(skippedMessage ?? t('workout.nothingToPlan'));
-    else
-      offerUndo(skippedMessage ?? t('workout.plannedExercises', { count: plannedExerciseCount }));
+    else offerUndo(skippedMessage ? `${plannedMessage}. ${skippedMessage}` : plannedMessage);
   };
 }

@@ -51,18 +51,22 @@ export function getSearchKey(text: string): string {
     .replace(/[\u0300-\u036f]/g, '');
 }
 
+function splitSearchWords(text: string): string[] {
+  return getSearchKey(text).split(/[ -]/);
+}
+
 /** The rows whose name contains every word of `query`; first those that start with it. */
 export function searchByName<Row extends { name: string }>(
   rows: readonly Row[],
   query: string,
 ): Row[] {
-  const queryKey = getSearchKey(query);
-  const queryWords = queryKey.split(' ');
+  // Without separators and a plural "s", "pullups" finds "Pull-up".
+  const queryWords = splitSearchWords(query).map(word => word.replace(/(...)S$/, '$1'));
   const prefixMatches: Row[] = [];
   const otherMatches: Row[] = [];
   for (const row of rows) {
-    const nameKey = getSearchKey(row.name);
-    if (nameKey.startsWith(queryKey)) prefixMatches.push(row);
+    const nameKey = splitSearchWords(row.name).join('');
+    if (nameKey.startsWith(queryWords.join(''))) prefixMatches.push(row);
     else if (queryWords.every(word => nameKey.includes(word))) otherMatches.push(row);
   }
   return [...prefixMatches, ...otherMatches];

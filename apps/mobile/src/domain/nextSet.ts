@@ -1,8 +1,7 @@
 import { NUMBER_RULES } from './limits';
+import { convertSet } from './logValues';
 import type { ExerciseLogs, SetValues, WeightUnit } from './model';
 import { isValidValue } from './numberInput';
-import { roundToStep } from './rounding';
-import { convertMass } from './units';
 
 const DEFAULT_REPS = 8;
 
@@ -13,9 +12,9 @@ type NextSetSources = {
 };
 
 /** Keeps the set's own unit if the converted weight would be out of range. */
-function convertSet(set: SetValues, unit: WeightUnit): SetValues {
-  const weight = roundToStep(convertMass(set.weight, set.unit, unit), NUMBER_RULES.weight.step);
-  return isValidValue(weight, NUMBER_RULES.weight) ? { ...set, weight, unit } : set;
+function convertSetIfValid(set: SetValues, unit: WeightUnit): SetValues {
+  const convertedSet = convertSet(set, unit);
+  return isValidValue(convertedSet.weight, NUMBER_RULES.weight) ? convertedSet : set;
 }
 
 /** A tag is not repeated, because its control is collapsed and it would go unnoticed. */
@@ -33,6 +32,6 @@ export function suggestNextSet(
   const previousSet = session?.sets.at(-1);
   if (previousSet) return removeTags(previousSet);
   const lastFirstSet = lastSession?.sets[0];
-  if (lastFirstSet) return convertSet(removeTags(lastFirstSet), defaultUnit);
+  if (lastFirstSet) return convertSetIfValid(removeTags(lastFirstSet), defaultUnit);
   return { weight: 0, unit: defaultUnit, reps: DEFAULT_REPS, assisted: false };
 }

@@ -1,17 +1,21 @@
 import type { Diary } from './diary/diary';
 import { listDateSessions, listExerciseSessions } from './diary/queries';
+import { convertSet } from './logValues';
 import type { EntryKey, Id, LocalDate, Session, SetValues, StrengthSet, WeightUnit } from './model';
 import { roundToTenth } from './rounding';
 import { measureSession, type SessionMetric } from './sessionMetrics';
 import { measureSet } from './setMetrics';
 
-/** Weights are in kg, rounded as displayed, so 220.5 lb does not beat 100 kg. 0 means none. */
+/** Weights are in one unit, rounded as displayed. 0 means none. */
 type Scores = { oneRepMax: number; weight: number; bodyweightReps: number };
+
+/** Each set counts in both units, so the same load entered in the other unit is no record. */
+type ScoresByUnit = Record<WeightUnit, Scores>;
 
 type RecordHistory = {
   recordSetIds: Set<Id>;
   /** What another set in the last scanned session must beat. Null if it cannot set a record. */
-  scoresToBeat: Scores | null;
+  scoresToBeat: ScoresByUnit | null;
 };
 
 const MAX_EXTRA_REPS_FOR_HINT = 3;
@@ -23,8 +27,8 @@ function isRecordEligible(set: SetValues): boolean {
 
 function scoreSet(set: SetValues): Scores {
   return {
-    oneRepMax: roundToTenth(measureSet(set, 'oneRepMax', 'kg') ?? 0),
-    weight: roundToTenth(measureSet(set, 'weight', 'kg') ?? 0),
+    oneRepMax: roundToTenth(measureSet(set, 'oneRepMax', set.unit) ?? 0),
+    weight: set.weight,
     bodyweightReps: set.weight === 0 ? set.reps : 0,
   };
 }
@@ -37,7 +41,7 @@ function beatsScores(scores: Scores, best: Scores): boolean {
   );
 }
 
-function mergeBestScores(first: Scores, second: Scores): Scores {
+function mergeBestScores(first: Scores, second = first): Scores {
   return {
     oneRepMax: Math.max(first.oneRepMax, second.oneRepMax),
     weight: Math.max(first.weight, second.weight),
@@ -45,9 +49,16 @@ function mergeBestScores(first: Scores, second: Scores): Scores {
   };
 }
 
+function addToBestScores(best: ScoresByUnit | null, set: SetValues): ScoresByUnit {
+  return {
+    kg: mergeBestScores(scoreSet(convertSet(set, 'kg')), best?.kg),
+    lb: mergeBestScores(scoreSet(convertSet(set, 'lb')), best?.lb),
+  };
+}
+
 function scanRecords(sessions: readonly Pick<Session, 'sets'>[]): RecordHistory {
   const recordSetIds = new Set<Id>();
-  let best: Scores | null = null;
+  let best: ScoresByUnit | null = null;
   let isFirstSession = true;
   // Only more reps than before at a weight can raise a score, which spares scoring most sets.
   const mostRepsByWeight = { kg: new Map<number, number>(), lb: new Map<number, number>() };
@@ -58,9 +69,9 @@ function scanRecords(sessions: readonly Pick<Session, 'sets'>[]): RecordHistory 
       if (set.reps <= (mostReps.get(set.weight) ?? 0) || !isRecordEligible(set)) continue;
       mostReps.set(set.weight, set.reps);
 
-      const scores = scoreSet(set);
-      if (best && !isFirstSession && beatsScores(scores, best)) recordSetIds.add(set.id);
-      best = mergeBestScores(scores, best ?? scores);
+      if (best && !isFirstSession && beatsScores(scoreSet(set), best[set.unit]))
+        recordSetIds.add(set.id);
+      best = addToBestScores(best, set);
     }
   }
   return { recordSetIds, scoresToBeat: isFirstSession ? null : best };
@@ -71,21 +82,25 @@ export function findRecordSetIds(diary: Diary, exerciseId: Id): ReadonlySet<Id> 
   return scanRecords(listExerciseSessions(diary, exerciseId)).recordSetIds;
 }
 
-/** The 1RM in kg that the entry's next set must beat, or null if that set cannot be a record. */
-export function findOneRepMaxToBeat(diary: Diary, { date, exerciseId }: EntryKey): number | null {
+/** The 1RM in `unit` that the entry's next set must beat, or null if that set cannot be a record. */
+export function findOneRepMaxToBeat(
+  diary: Diary,
+  { date, exerciseId }: EntryKey,
+  unit: WeightUnit,
+): number | null {
   const sessions = listExerciseSessions(diary, exerciseId);
   const { scoresToBeat } = scanRecords([
     ...sessions.filter(session => session.date < date),
     sessions.find(session => session.date === date) ?? { sets: [] },
   ]);
-  return scoresToBeat?.oneRepMax || null;
+  return scoresToBeat?.[unit].oneRepMax || null;
 }
 
-/** The fewest reps at the weight of `set` that beat `oneRepMaxKg`, or null if out of reach. */
-export function findRepsForRecord(set: SetValues, oneRepMaxKg: number): number | null {
+/** The fewest reps at the weight of `set` that beat `oneRepMax`, or null if out of reach. */
+export function findRepsForRecord(set: SetValues, oneRepMax: number): number | null {
   if (!isRecordEligible(set)) return null;
   for (let reps = 1; reps <= set.reps + MAX_EXTRA_REPS_FOR_HINT; reps += 1) {
-    if (scoreSet({ ...set, reps }).oneRepMax > oneRepMaxKg) return reps;
+    if (scoreSet({ ...set, reps }).oneRepMax > oneRepMax) return reps;
   }
   return null;
 }

@@ -44,6 +44,7 @@ export function measureSession(
   }
 }
 
+/** The weight of an assisted set is ignored, because it may be the assistance. */
 export function isBodyweightOnly(sessions: readonly Session[]): boolean {
-  return sessions.every(session => session.sets.every(set => set.weight === 0));
+  return sessions.every(session => session.sets.every(set => set.weight === 0 || set.assisted));
 }

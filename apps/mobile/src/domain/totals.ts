@@ -1,7 +1,12 @@
 import type { CardioValues, DistanceUnit, Session, SetValues, WeightUnit } from './model';
 import { convertDistance, convertMass, getDefaultDistanceUnit } from './units';
 
-export type WorkoutTotals = { setCount: number; volume: number; cardio: CardioTotals };
+export type WorkoutTotals = {
+  setCount: number;
+  repCount: number;
+  volume: number;
+  cardio: CardioTotals;
+};
 
 export type CardioTotals = {
   durationSec: number;
@@ -43,6 +48,7 @@ export function sumSessions(sessions: readonly Session[], unit: WeightUnit): Wor
   const cardioLogs = sessions.flatMap(session => session.cardioLogs);
   return {
     setCount: sets.length,
+    repCount: sets.reduce((sum, set) => sum + set.reps, 0),
     volume: sumVolume(sets, unit),
     cardio: sumCardioLogs(cardioLogs, getDefaultDistanceUnit(unit)),
   };

@@ -36,7 +36,7 @@ export function useMetricFigure(): (
     return {
       label,
       value: isTime ? formatSeconds(value) : formatRounded(value),
-      unit: units[metric],
+      unit: metric === 'reps' && value === 1 ? t('common.repUnit') : units[metric],
     };
   };
 }

@@ -1,3 +1,4 @@
+import { compareByDate } from '../dates';
 import type {
   BodyPart,
   CollectionName,
@@ -69,6 +70,10 @@ export function listExerciseSessions(diary: Diary, exerciseId: Id): readonly Ses
   return diary.sessionsByExercise.getGroup(exerciseId);
 }
 
+export function hasSessions(diary: Diary, exercise: Exercise): boolean {
+  return listExerciseSessions(diary, exercise.id).length > 0;
+}
+
 export function findSession(diary: Diary, { date, exerciseId }: EntryKey): Session | undefined {
   return listDateSessions(diary, date).find(session => session.exerciseId === exerciseId);
 }
@@ -97,4 +102,13 @@ export function listMonthWorkoutDates(diary: Diary, date: LocalDate): LocalDate[
 
 export function isDiaryEmpty(diary: Diary): boolean {
   return Object.values(diary.rows).every(rows => rows.size === 0);
+}
+
+/** The most recently trained first. Ties, such as those never trained, keep their order. */
+export function sortByLastSession(diary: Diary, exercises: readonly Exercise[]): Exercise[] {
+  const getLastSession = ({ id }: Exercise): { date: LocalDate } =>
+    listExerciseSessions(diary, id).at(-1) ?? { date: '' };
+  return [...exercises].sort((first, second) =>
+    compareByDate(getLastSession(second), getLastSession(first)),
+  );
 }

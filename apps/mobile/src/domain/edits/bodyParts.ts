@@ -1,11 +1,17 @@
 import { deleteRow, putRow, type DiaryChange } from '../diary/change';
 import type { Diary } from '../diary/diary';
-import { getRow, listActiveBodyParts, listBodyPartExercises, listRows } from '../diary/queries';
+import {
+  getRow,
+  hasSessions,
+  listActiveBodyParts,
+  listBodyPartExercises,
+  listRows,
+} from '../diary/queries';
 import { MAX_NAME_LENGTHS } from '../limits';
 import type { BodyPart, Id } from '../model';
 import { cleanName, findByName, validateName, type NameError } from '../names';
 import type { DiaryEdit, EditContext } from './edit';
-import { deleteExercises, hasSessions } from './exercises';
+import { deleteExercises } from './exercises';
 
 type BodyPartAddition = { change: DiaryChange; bodyPart: BodyPart; isRestored: boolean };
 

@@ -2,9 +2,9 @@ import { deleteRow, putRow, type DiaryChange } from '../diary/change';
 import type { Diary } from '../diary/diary';
 import {
   getRow,
+  hasSessions,
   listActiveExercises,
   listBodyPartExercises,
-  listExerciseSessions,
   listRows,
 } from '../diary/queries';
 import { MAX_NAME_LENGTHS } from '../limits';
@@ -50,10 +50,6 @@ export function editExercise(
 ): DiaryEdit {
   const exercise = { ...getRow(diary, 'exercises', exerciseId), ...fields };
   return { change: [putRow('exercises', { ...exercise, name: cleanName(exercise.name) })] };
-}
-
-export function hasSessions(diary: Diary, exercise: Exercise): boolean {
-  return listExerciseSessions(diary, exercise.id).length > 0;
 }
 
 function removeFromRoutines(diary: Diary, exerciseIds: readonly Id[]): DiaryChange {

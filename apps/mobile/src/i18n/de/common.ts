@@ -44,6 +44,7 @@ export const common: Translation<typeof english> = {
   weight: 'Gewicht',
   calorieUnit: 'kcal',
   minuteUnit: 'Min.',
+  repUnit: 'Wdh.',
   repsUnit: 'Wdh.',
   secondUnit: 'Sek.',
   cardioDuration: '{{duration}} Ausdauer',

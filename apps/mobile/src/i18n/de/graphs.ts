@@ -27,7 +27,7 @@ export const graphs: Translation<typeof english> = {
   weeklySetsHelp: 'Jeder Balken ist eine Woche. Der orange ist diese Woche, seit {{day}}.',
   weeklyCounts: 'Sätze pro Woche, älteste zuerst: {{counts}}',
   setsThisWeek: '{{setCount, number}} diese Woche',
-  usualSets: 'sonst {{average}}',
+  usualSets: 'Schnitt {{average}}',
   bodyWeightCaption: 'Mit 7-Tage-Schnitt',
   weekAverage: '7-Tage-Schnitt {{weight}}',
   noBodyWeightTitle: 'Noch kein Körpergewicht',

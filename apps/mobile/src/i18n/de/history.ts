@@ -23,6 +23,7 @@ export const history: Translation<typeof english> = {
   mergeMessage: 'Am {{day}} gibt es schon ein Training. Sätze und Notiz werden dort angehängt.',
   merge: 'Zusammenführen',
   workoutDeleted: 'Training gelöscht',
+  editSession: '{{day}} bearbeiten',
   noSessionsTitle: 'Noch keine Einheiten',
   noSessionsMessage: 'Hier erscheint jede Einheit dieser Übung, die neueste zuerst.',
   logFirstSession: 'Erste Einheit eintragen',

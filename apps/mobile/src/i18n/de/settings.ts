@@ -27,7 +27,7 @@ export const settings: Translation<typeof english> = {
   yourData: 'Deine Daten',
   export: 'Exportieren',
   neverExported: 'Noch nicht exportiert',
-  lastExport: 'Zuletzt gestartet: {{time}}',
+  lastExport: 'Letzter Export: {{time}}',
   exportJson: 'Sicherung (JSON)',
   exportJsonCaption: 'Alles, zum Wiederherstellen in Chalkmark',
   exportCsv: 'Tabelle (CSV)',

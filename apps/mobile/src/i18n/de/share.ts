@@ -7,6 +7,5 @@ export const share: Translation<typeof english> = {
   denied:
     'Chalkmark darf keine Fotos hinzufügen. Erlaube es in den Systemeinstellungen oder nutze „Teilen“.',
   failed: 'Das Bild konnte nicht erstellt werden. Versuche es erneut.',
-  totalVolume: 'Gesamtvolumen',
-  totalTime: 'Gesamtzeit',
+  totals: { volume: 'Gesamtvolumen', reps: 'Mit Eigengewicht', duration: 'Gesamtzeit' },
 };

@@ -41,6 +41,7 @@ export const common = {
   weight: 'Weight',
   calorieUnit: 'kcal',
   minuteUnit: 'min',
+  repUnit: 'rep',
   repsUnit: 'reps',
   secondUnit: 'sec',
   cardioDuration: '{{duration}} cardio',

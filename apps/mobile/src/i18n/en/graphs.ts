@@ -24,7 +24,7 @@ export const graphs = {
   weeklySetsHelp: 'Each bar is a week. The orange one is this week, since {{day}}.',
   weeklyCounts: 'Sets per week, oldest first: {{counts}}',
   setsThisWeek: '{{setCount, number}} this week',
-  usualSets: 'usually {{average}}',
+  usualSets: 'average {{average}}',
   bodyWeightCaption: 'With a 7-day average',
   weekAverage: '7-day average {{weight}}',
   noBodyWeightTitle: 'No body weight yet',

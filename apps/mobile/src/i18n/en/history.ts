@@ -20,6 +20,7 @@ export const history = {
   mergeMessage: '{{day}} already has a workout. This one’s sets and note will be added to it.',
   merge: 'Merge',
   workoutDeleted: 'Workout deleted',
+  editSession: 'Edit {{day}}',
   noSessionsTitle: 'No sessions yet',
   noSessionsMessage: 'Every session of this exercise will be listed here, newest first.',
   logFirstSession: 'Log the first one',

@@ -23,7 +23,7 @@ export const settings = {
   yourData: 'Your data',
   export: 'Export',
   neverExported: 'Not exported yet',
-  lastExport: 'Last started {{time}}',
+  lastExport: 'Last export: {{time}}',
   exportJson: 'Backup (JSON)',
   exportJsonCaption: 'Everything, to restore in Chalkmark',
   exportCsv: 'Spreadsheet (CSV)',

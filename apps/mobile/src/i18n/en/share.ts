@@ -4,6 +4,5 @@ export const share = {
   denied:
     'Chalkmark isn’t allowed to add to your photos. Allow it in the system settings, or use Share.',
   failed: 'The image couldn’t be made. Try again.',
-  totalVolume: 'Total volume',
-  totalTime: 'Total time',
+  totals: { volume: 'Total volume', reps: 'At bodyweight', duration: 'Total time' },
 } as const;

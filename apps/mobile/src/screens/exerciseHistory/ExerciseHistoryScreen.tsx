@@ -16,6 +16,8 @@ import { useDiary } from '@/stores/diaryHooks';
 
 import { SessionCard } from './SessionCard';
 
+const CARDS_PER_SCREEN = 4;
+
 export function ExerciseHistoryScreen({ route }: ScreenProps<'ExerciseHistory'>): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
@@ -36,8 +38,8 @@ export function ExerciseHistoryScreen({ route }: ScreenProps<'ExerciseHistory'>)
   return (
     <ScreenFrame title={exercise.name} caption={describeExercise(t, diary, exercise)}>
       <VirtualList
-        tabIndex={0}
         data={sessions}
+        initialNumToRender={CARDS_PER_SCREEN}
         keyExtractor={session => session.entry.id}
         renderItem={({ item }) => <SessionCard session={item} recordSetIds={recordSetIds} />}
         ListEmptyComponent={

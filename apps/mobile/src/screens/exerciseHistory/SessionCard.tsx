@@ -1,10 +1,13 @@
-import { Card, FigureRow, Text } from '@chalkmark/ui';
+import { Card, FigureRow, IconButton, Text } from '@chalkmark/ui';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SetTags } from '@/components/tags';
+import { useStackNavigation } from '@/components/useStackNavigation';
 import type { Id, Session } from '@/domain/model';
-import { isBodyweightOnly, measureSession, type SessionMetric } from '@/domain/sessionMetrics';
+import { measureSession, type SessionMetric } from '@/domain/sessionMetrics';
 import { useFormatters } from '@/formatting/FormattersContext';
 import { useMetricFigure } from '@/formatting/useMetricFigure';
 import { useToday } from '@/stores/clockHooks';
@@ -14,24 +17,38 @@ type SessionCardProps = { session: Session; recordSetIds: ReadonlySet<Id> };
 
 function listSummaryMetrics(session: Session): SessionMetric[] {
   if (session.sets.length === 0) return ['duration', 'distance', 'pace', 'calories'];
-  return isBodyweightOnly([session]) ? ['reps'] : ['weight', 'volume', 'oneRepMax'];
+  return session.sets.some(set => set.weight > 0) ? ['weight', 'volume', 'oneRepMax'] : ['reps'];
 }
 
 export function SessionCard({ session, recordSetIds }: SessionCardProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const { formatDay, describeSet, describeCardioLog } = useFormatters();
   const createFigure = useMetricFigure();
   const { defaultUnit } = useSettings();
   const today = useToday();
-  const figures = listSummaryMetrics(session).map(metric =>
-    createFigure(metric, measureSession(session, metric, defaultUnit)?.value),
-  );
+  const figures = listSummaryMetrics(session).flatMap(metric => {
+    const measurement = measureSession(session, metric, defaultUnit);
+    const isOptionalField = session.sets.length === 0;
+    return measurement || !isOptionalField ? createFigure(metric, measurement?.value) : [];
+  });
+  const { date, exerciseId } = session;
+  const day = formatDay(date, 'weekdayDayMonth', today);
 
   // Index keys let the list reuse these views when it recycles the card for another session.
   return (
     <Card className="mb-2 gap-2 p-4">
-      <Text role="heading" aria-level={2} variant="heading">
-        {formatDay(session.date, 'weekdayDayMonth', today)}
-      </Text>
+      <View className="-my-3 -mr-3 flex-row items-center">
+        <Text role="heading" aria-level={2} variant="heading" className="flex-1 py-3">
+          {day}
+        </Text>
+        <IconButton
+          label={t('history.editSession', { day })}
+          icon={ChevronRight}
+          variant="transparent"
+          onPress={() => navigation.navigate('Logger', { date, exerciseId })}
+        />
+      </View>
       <View className="gap-0.5">
         {session.sets.map((set, index) => (
           <View

@@ -26,6 +26,7 @@ function listKeyMetrics(
   sessions: readonly Session[],
 ): [SessionMetric, ...SessionMetric[]] {
   if (type === 'cardio') return ['duration', 'distance'];
+  if (sessions.every(session => session.sets.every(set => set.assisted))) return ['volume'];
   return isBodyweightOnly(sessions) ? ['reps'] : ['oneRepMax', 'weight', 'volume'];
 }
 

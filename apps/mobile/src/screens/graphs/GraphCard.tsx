@@ -38,7 +38,7 @@ export function GraphCard<Point extends ChartPoint>({
           <PointReadout
             points={rangePoints}
             selectedPoint={selectedPoint}
-            range={range}
+            range={rangePoints.length === points.length ? 'all' : range}
             onSelectDate={setSelectedDate}
             {...presentation}
           />

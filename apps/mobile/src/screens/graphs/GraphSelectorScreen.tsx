@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ExerciseSearchBox } from '@/components/ExerciseSearchBox';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { useStackNavigation } from '@/components/useStackNavigation';
-import { compareByDate } from '@/domain/dates';
 import type { Diary } from '@/domain/diary/diary';
-import { listExerciseSessions, listRows } from '@/domain/diary/queries';
+import { hasSessions, listRows, sortByLastSession } from '@/domain/diary/queries';
 import { searchByName } from '@/domain/names';
 import type { GraphSubject, ScreenProps } from '@/routes';
 import { useDiary } from '@/stores/diaryHooks';
@@ -18,14 +17,12 @@ type SubjectOption = { key: string; name: string; subject: GraphSubject };
 
 /** Every exercise with history, deleted or not, the most recently trained first. */
 function listExerciseOptions(diary: Diary): SubjectOption[] {
-  return listRows(diary, 'exercises')
-    .flatMap(({ id, name }) => {
-      const date = listExerciseSessions(diary, id).at(-1)?.date;
-      return date
-        ? { key: id, name, date, subject: { type: 'exercise', exerciseId: id } as const }
-        : [];
-    })
-    .sort((first, second) => compareByDate(second, first));
+  const exercises = listRows(diary, 'exercises').filter(exercise => hasSessions(diary, exercise));
+  return sortByLastSession(diary, exercises).map(({ id, name }) => ({
+    key: id,
+    name,
+    subject: { type: 'exercise', exerciseId: id },
+  }));
 }
 
 export function GraphSelectorScreen({ route }: ScreenProps<'GraphSelector'>): ReactNode {

@@ -8,7 +8,11 @@ import { NewBodyPartDialog } from '@/components/dialogs/NewBodyPartDialog';
 import { NewExerciseDialog } from '@/components/dialogs/NewExerciseDialog';
 import { ExerciseRow } from '@/components/ExerciseRow';
 import { ActionMenu } from '@/components/menus/ActionMenu';
-import { getExerciseBodyPart, listActiveExercises } from '@/domain/diary/queries';
+import {
+  getExerciseBodyPart,
+  listActiveExercises,
+  sortByLastSession,
+} from '@/domain/diary/queries';
 import type { BodyPart, Exercise } from '@/domain/model';
 import { cleanName, findByName, searchByName } from '@/domain/names';
 import { useFormatters } from '@/formatting/FormattersContext';
@@ -61,7 +65,7 @@ export function SearchResults(props: SearchResultsProps): ReactNode {
   const { sortByName } = useFormatters();
   const diary = useDiary();
   const exercises = sortByName(bodyParts.flatMap(({ id }) => listActiveExercises(diary, id)));
-  const matches = searchByName(exercises, query);
+  const matches = sortByLastSession(diary, searchByName(exercises, query));
 
   return (
     <VirtualList

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MoreButton } from '@/components/menus/MoreButton';
 import { useSaveRoutineAction } from '@/components/menus/useSaveRoutineAction';
-import { listDateSessions, listTrainedBodyParts } from '@/domain/diary/queries';
+import { getRow, listDateSessions, listTrainedBodyParts } from '@/domain/diary/queries';
 import type { LocalDate } from '@/domain/model';
 import { countDaysSince } from '@/domain/staleness';
 import { useFormatters } from '@/formatting/FormattersContext';
@@ -26,11 +26,14 @@ export function RecentWorkoutRow({
   const saveRoutineAction = useSaveRoutineAction(date);
   const sessions = listDateSessions(diary, date);
   const title = joinNames(listTrainedBodyParts(diary, sessions));
-  const caption = joinParts([
+  const dateText = joinParts([
     t('routines.daysAgo', { count: countDaysSince(date, today) }),
     formatDay(date, 'shortWeekdayDayMonth', today),
-    t('common.exerciseCount', { count: sessions.length }),
   ]);
+  const exerciseNames = joinNames(
+    sessions.map(({ exerciseId }) => getRow(diary, 'exercises', exerciseId)),
+  );
+  const caption = `${dateText}\n${exerciseNames}`;
   return (
     <Row
       title={title}

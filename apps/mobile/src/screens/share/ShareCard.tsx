@@ -9,7 +9,7 @@ import { listDateRecords } from '@/domain/records';
 import { sumSessions, type WorkoutTotals } from '@/domain/totals';
 import { useFormatters } from '@/formatting/FormattersContext';
 import { joinNames, joinParts } from '@/formatting/joinParts';
-import { formatSeconds } from '@/formatting/numberFormatters';
+import { useMetricFigure } from '@/formatting/useMetricFigure';
 import { useDiary } from '@/stores/diaryHooks';
 import { useSettings } from '@/stores/settingsHooks';
 
@@ -17,25 +17,28 @@ import { ShareCardEntry } from './ShareCardEntry';
 
 // With more sets than this, a line for each would make the image too tall to read in a feed.
 const MAX_ITEMIZED_SET_COUNT = 12;
+const MAX_TITLE_BODY_PART_COUNT = 4;
+
+/** The volume; without any, the reps of a bodyweight workout or the time of a cardio one. */
+function selectHeadline({ volume, repCount, cardio }: WorkoutTotals): {
+  metric: 'volume' | 'reps' | 'duration';
+  value: number;
+} {
+  if (volume > 0) return { metric: 'volume', value: volume };
+  if (repCount > 0) return { metric: 'reps', value: repCount };
+  return { metric: 'duration', value: cardio.durationSec };
+}
 
 function Headline({ totals, unit }: { totals: WorkoutTotals; unit: WeightUnit }): ReactNode {
   const { t } = useTranslation();
-  const { formatRounded, describeTotals } = useFormatters();
-  const { caption, ...figure } =
-    totals.setCount > 0
-      ? {
-          value: formatRounded(totals.volume),
-          unit,
-          caption: joinParts([
-            t('share.totalVolume'),
-            describeTotals({ ...totals, volume: 0 }, unit),
-          ]),
-        }
-      : { value: formatSeconds(totals.cardio.durationSec), caption: t('share.totalTime') };
+  const { describeTotals } = useFormatters();
+  const createFigure = useMetricFigure();
+  const { metric, value } = selectHeadline(totals);
+  const otherTotals = metric !== 'duration' && describeTotals({ ...totals, volume: 0 }, unit);
   return (
     <View>
-      <Figure tone="emphasis" isLarge {...figure} />
-      <Caption>{caption}</Caption>
+      <Figure tone="emphasis" isLarge {...createFigure(metric, value)} />
+      <Caption>{joinParts([t(`share.totals.${metric}`), otherTotals])}</Caption>
     </View>
   );
 }
@@ -47,6 +50,7 @@ export function ShareCard({ date }: { date: LocalDate }): ReactNode {
   const diary = useDiary();
   const sessions = listDateSessions(diary, date);
   const records = listDateRecords(diary, date);
+  const bodyParts = listTrainedBodyParts(diary, sessions);
   const totals = sumSessions(sessions, defaultUnit);
 
   return (
@@ -55,7 +59,11 @@ export function ShareCard({ date }: { date: LocalDate }): ReactNode {
         <Text variant="sectionLabel" tone="quiet">
           {formatDay(date, 'weekdayDayMonth')}
         </Text>
-        <Text variant="pageTitle">{joinNames(listTrainedBodyParts(diary, sessions))}</Text>
+        <Text variant="pageTitle">
+          {bodyParts.length > MAX_TITLE_BODY_PART_COUNT
+            ? t('common.exerciseCount', { count: sessions.length })
+            : joinNames(bodyParts)}
+        </Text>
       </View>
       <Headline totals={totals} unit={defaultUnit} />
       {sessions.map(session => (

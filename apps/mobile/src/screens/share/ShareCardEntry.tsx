@@ -1,4 +1,4 @@
-import { Text } from '@chalkmark/ui';
+import { Caption, Text } from '@chalkmark/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -29,9 +29,11 @@ export function ShareCardEntry({
   );
 
   return (
-    <View className="gap-0.5 border-t border-panel-control pt-3">
+    <View
+      className={`border-t border-panel-control ${isItemized ? 'gap-0.5 pt-3' : '-mb-1.5 pt-1.5'}`}
+    >
       <View className="flex-row flex-wrap items-baseline gap-x-2">
-        <Text variant="heading">{name}</Text>
+        <Text variant={isItemized ? 'heading' : 'strong'}>{name}</Text>
         {!isItemized && session.sets.some(set => records.includes(set)) && recordLabel}
       </View>
       {isItemized ? (
@@ -47,7 +49,7 @@ export function ShareCardEntry({
           </View>
         ))
       ) : (
-        <Text tone="quiet">{describeLogs(session)}</Text>
+        <Caption>{describeLogs(session)}</Caption>
       )}
     </View>
   );

@@ -1,5 +1,4 @@
 import { Button, Caption, Card, Row, RowGroup } from '@chalkmark/ui';
-import Moon from 'lucide-react-native/icons/moon';
 import Plane from 'lucide-react-native/icons/plane';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +6,6 @@ import { View } from 'react-native';
 
 import { useOfferUndo } from '@/components/useOfferUndo';
 import { useStackNavigation } from '@/components/useStackNavigation';
-import { shiftDate } from '@/domain/dates';
 import { countPlannedLogs } from '@/domain/drafts';
 import { discardDrafts } from '@/domain/edits/planning';
 import type { LocalDate } from '@/domain/model';
@@ -19,16 +17,16 @@ import { useLogAllPlanned } from './useLogAllPlanned';
 
 type DayNoticeProps = { date: LocalDate; today: LocalDate };
 
-function ContinueWorkoutRow({ date, today }: DayNoticeProps): ReactNode {
+function LaterWorkoutRow({ date, today }: DayNoticeProps): ReactNode {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const navigation = useStackNavigation();
   return (
     <RowGroup>
       <Row
-        title={t(date < today ? 'workout.continueLastNight' : 'workout.continueLaterDate')}
+        title={t('workout.continueLaterDate')}
         caption={formatDay(date, 'weekdayDayMonth', today)}
-        icon={date < today ? Moon : Plane}
+        icon={Plane}
         onPress={() => navigation.navigate('Workout', { date })}
       />
     </RowGroup>
@@ -44,8 +42,8 @@ function DayNotice({ date, today }: DayNoticeProps): ReactNode {
   const isInProgress = useIsWorkoutInProgress(date);
   const count = countPlannedLogs(useDrafts(), date);
 
-  if (isInProgress) return <ContinueWorkoutRow date={date} today={today} />;
-  if (count === 0) return null;
+  if (date > today) return <LaterWorkoutRow date={date} today={today} />;
+  if (isInProgress || count === 0) return null;
 
   function discardPlannedLogs(): void {
     applyEdit(context => discardDrafts(context, date));
@@ -77,12 +75,11 @@ function DayNotice({ date, today }: DayNoticeProps): ReactNode {
   );
 }
 
-/** Workouts of other dates that are still in progress, or that left planned sets behind. */
+/** Planned sets left from earlier days, and workouts that travelling west has put after today. */
 export function OtherDayNotices({ today }: { today: LocalDate }): ReactNode {
-  const yesterday = shiftDate(today, -1, 'day');
-  const recentDates = useDiary().workoutDates.filter(date => date >= yesterday);
+  const laterDates = useDiary().workoutDates.filter(date => date > today);
   const draftDates = useDrafts().map(draft => draft.date);
-  return [...new Set([...recentDates, ...draftDates])]
+  return [...new Set([...laterDates, ...draftDates])]
     .filter(date => date !== today)
     .map(date => <DayNotice key={date} date={date} today={today} />);
 }

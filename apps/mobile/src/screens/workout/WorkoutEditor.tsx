@@ -14,6 +14,7 @@ import { useDiary, useDrafts } from '@/stores/diaryHooks';
 
 import { DayEntryList } from './DayEntryList';
 import { DayNotes } from './DayNotes';
+import { PlanButtons } from './PlanButtons';
 import { useLogAllPlanned } from './useLogAllPlanned';
 import { WorkoutFooter } from './WorkoutFooter';
 import { WorkoutTotalsPanel } from './WorkoutTotalsPanel';
@@ -77,6 +78,7 @@ export function WorkoutEditor({
           )}
           <DayNotes date={date} />
         </Section>
+        <PlanButtons date={date} />
       </PageContent>
       <WorkoutFooter date={date} />
     </ScreenFrame>

@@ -14,9 +14,10 @@ export function WorkoutTotalsPanel({ sessions, recordCount }: WorkoutTotalsPanel
   const { t } = useTranslation();
   const { formatExact, formatRounded } = useFormatters();
   const { defaultUnit } = useSettings();
-  const { setCount, volume, cardio } = sumSessions(sessions, defaultUnit);
+  const { setCount, repCount, volume, cardio } = sumSessions(sessions, defaultUnit);
   const figures = [
-    setCount > 0 && { label: t('metrics.volume'), value: formatRounded(volume), unit: defaultUnit },
+    volume > 0 && { label: t('metrics.volume'), value: formatRounded(volume), unit: defaultUnit },
+    volume === 0 && repCount > 0 && { label: t('metrics.reps'), value: formatExact(repCount) },
     setCount > 0 && {
       label: t('workout.setsLabel', { count: setCount }),
       value: formatExact(setCount),

@@ -64,6 +64,7 @@ export function ChartLines({ points, scale }: ChartLinesProps): ReactNode {
       yAxisThickness={0}
       yAxisExtraHeight={PLOT_INSET + 1}
       xAxisThickness={0}
+      overflowBottom={PLOT_INSET}
       hideAxesAndRules
       disableScroll
     />

@@ -1,5 +1,7 @@
 const TARGET_SECTION_COUNT = 4;
-const FLAT_SPAN_FRACTION = 0.2;
+// Keeps a small change from filling the whole height.
+const MIN_SPAN_FRACTION = 0.1;
+const MIN_SECTION_COUNT = 2;
 const STEP_MULTIPLIERS = [1, 2, 5, 10];
 
 export type ValueAxis = { min: number; max: number; ticks: number[] };
@@ -8,16 +10,15 @@ export type ValueAxis = { min: number; max: number; ticks: number[] };
 export function createValueAxis(values: readonly number[], minStep: number): ValueAxis {
   const lowest = Math.min(...values);
   const highest = Math.max(...values);
-  const span = highest - lowest || highest * FLAT_SPAN_FRACTION;
+  const span = Math.max(highest - lowest, highest * MIN_SPAN_FRACTION, minStep * MIN_SECTION_COUNT);
+  const padding = (span - (highest - lowest)) / 2;
   const roughStep = Math.max(1, span / minStep / TARGET_SECTION_COUNT);
   const magnitude = 10 ** Math.floor(Math.log10(roughStep));
   const multiplier = STEP_MULTIPLIERS.find(candidate => candidate * magnitude >= roughStep) ?? 10;
   const step = multiplier * magnitude * minStep;
 
-  // Equal values would otherwise give an axis without height.
-  const paddingStepCount = lowest === highest ? 1 : 0;
-  const firstTickIndex = Math.max(0, Math.floor(lowest / step) - paddingStepCount);
-  const lastTickIndex = Math.ceil(highest / step) + paddingStepCount;
+  const firstTickIndex = Math.max(0, Math.floor((lowest - padding) / step));
+  const lastTickIndex = Math.ceil((highest + padding) / step);
   return {
     min: firstTickIndex * step,
     max: lastTickIndex * step,

@@ -35,11 +35,9 @@ function PlatesHint({ weight, unit }: { weight: number; unit: WeightUnit }): Rea
 
 function RecordHint({ date, exerciseId, set }: EntryKey & { set: SetValues }): ReactNode {
   const { t } = useTranslation();
-  const oneRepMaxKg = findOneRepMaxToBeat(useDiary(), { date, exerciseId });
-  const count = oneRepMaxKg === null ? null : findRepsForRecord(set, oneRepMaxKg);
-  return (
-    count !== null && <Caption tone="emphasis">{t('logger.repsForRecord', { count })}</Caption>
-  );
+  const oneRepMax = findOneRepMaxToBeat(useDiary(), { date, exerciseId }, set.unit);
+  const count = oneRepMax === null ? null : findRepsForRecord(set, oneRepMax);
+  return count !== null && <Caption tone="done">{t('logger.repsForRecord', { count })}</Caption>;
 }
 
 export function SetHints({ date, exercise, set, isNewSet }: SetHintsProps): ReactNode {

@@ -72,7 +72,7 @@ export function SetInputs({ form, children }: PropsWithChildren<{ form: SetForm 
           />
         </StepperRow>
       )}
-      <View className="-my-1.5 min-h-10 flex-row flex-wrap content-center items-center justify-end gap-x-2 pl-2">
+      <View className="-my-1 min-h-10 flex-row flex-wrap content-center items-center justify-end gap-x-2 pl-2">
         <View className="min-w-2/5 flex-1">{children}</View>
         {!hasTag && (
           <QuietButton
