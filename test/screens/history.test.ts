@@ -5,7 +5,12 @@ import { setWorkoutNote } from '@/domain/edits/workouts';
 import { createServices, renderApp, suspendUntil } from '../support/appLifecycle';
 import { createGymDiary, createSquatDiary, TODAY, YESTERDAY } from '../support/diaries';
 import { createSet } from '../support/DiaryBuilder';
-import { describeButton, describeElement, listLabels } from '../support/screenQueries';
+import {
+  describeButton,
+  describeElement,
+  describeLogRows,
+  listLabels,
+} from '../support/screenQueries';
 import { readStoredRows, readStoredWorkoutDates } from '../support/storedData';
 import {
   getButton,

@@ -155,7 +155,9 @@ describe('Copy previous workout', () => {
     builder.applyEdit(context => deleteExercises(context, [builder.getExercise('Dip')]));
     await launchWithCopy(builder);
 
-    expect(screen.getByText('1 exercise planned. Skipped a deleted exercise: Dip')).toBeOnTheScreen();
+    expect(
+      screen.getByText('1 exercise planned. Skipped a deleted exercise: Dip'),
+    ).toBeOnTheScreen();
     expect(listExerciseNames()).toEqual(['Squat']);
   });
 });

@@ -60,7 +60,12 @@ function createCompactCodec<Row, Tuple>(format: TupleFormat<Row, Tuple>): RowsCo
 export const ENTRIES_CODEC = createCompactCodec<WorkoutEntry, EntryTuple>({
   getParentId: entry => entry.workoutId,
   encodeRow: entry => [entry.id, entry.order, entry.exerciseId],
-  decodeRow: ([id, order, exerciseId], workoutId) => ({ id, workoutId, exerciseId, order }),
+  decodeRow: ({ 0: id, 1: order, 2: exerciseId }, workoutId) => ({
+    id,
+    workoutId,
+    exerciseId,
+    order,
+  }),
   elementChecks: [isString, isNumber, isString],
 });
 
@@ -75,7 +80,8 @@ export const SETS_CODEC = createCompactCodec<StrengthSet, SetTuple>({
     if (set.rpe !== undefined) tuple.push(set.rpe);
     return tuple;
   },
-  decodeRow: ([id, order, weight, reps, flags, rpe], entryId) => ({
+  // An array pattern would run the iterator protocol for each set, which is slow without a JIT.
+  decodeRow: ({ 0: id, 1: order, 2: weight, 3: reps, 4: flags, 5: rpe }, entryId) => ({
     id,
     entryId,
     order,
