@@ -6,7 +6,6 @@ import { registerRootComponent } from 'expo';
 import { loadAsync } from 'expo-font';
 import type { ReactNode } from 'react';
 
-
 import { DeveloperPanel } from './DeveloperPanel';
 import { createSampleValues, findSample } from './samples/samples';
 import { createBrowserServices } from './services/createBrowserServices';

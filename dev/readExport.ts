@@ -1,6 +1,7 @@
 import { createImportChange } from '@/data/import/createImportChange';
-import { assertImportSize, decodeUtf8 } from '@/data/import/decodeUtf8';
+import { decodeUtf8 } from '@/data/import/decodeUtf8';
 import { ImportError } from '@/data/import/ImportError';
+import { assertImportSize } from '@/data/import/importSize';
 import { planImport } from '@/data/import/planImport';
 import { readExport } from '@/data/import/readExport';
 import {

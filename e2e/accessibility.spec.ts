@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import axe from 'axe-core';
 
 import { expect, test } from './support/fixtures';
-import { tourEmptyScreens, tourReviewScreens, tourWorkoutScreens } from './support/screenTour';
+import { visitEmptyScreens, visitReviewScreens, visitWorkoutScreens } from './support/visitScreens';
 import { createSquatDiary } from '../test/support/diaries';
 
 async function listSeriousViolations(page: Page) {
@@ -21,14 +21,14 @@ for (const colorScheme of ['light', 'dark'] as const) {
     test.use({ colorScheme });
     test.beforeEach(({ page }) => page.addInitScript(axe.source));
 
-    for (const [title, tourScreens, query] of [
-      ['empty', tourEmptyScreens, ''],
-      ['workout', tourWorkoutScreens, '?sample=1y'],
-      ['review', tourReviewScreens, '?sample=1y'],
+    for (const [title, visitScreens, query] of [
+      ['empty', visitEmptyScreens, ''],
+      ['workout', visitWorkoutScreens, '?sample=1y'],
+      ['review', visitReviewScreens, '?sample=1y'],
     ] as const) {
       test(`the ${title} screens have no serious axe finding`, async ({ launchApp, page }) => {
         const app = await launchApp(undefined, query);
-        await tourScreens(app, async (screenName, ...buttonNames) => {
+        await visitScreens(app, async (screenName, ...buttonNames) => {
           await app.tapButton(...buttonNames);
           expect.soft(await listSeriousViolations(page), screenName).toEqual([]);
         });

@@ -1,7 +1,6 @@
 import type { BackupFileService } from '@/services/files';
 import { clear, createStore, del, entries, get, set } from 'idb-keyval';
 
-
 /** Stores blobs, so that listing the files does not load their contents. */
 export function createIndexedDbBackupFiles(): BackupFileService {
   const store = createStore('chalkmark', 'backups');

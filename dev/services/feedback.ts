@@ -2,7 +2,6 @@ import type { FeedbackService, HapticKind } from '@/services/feedback';
 import restEndSound from '@chalkmark/mobile/assets/sounds/rest-end.wav';
 import { Asset } from 'expo-asset';
 
-
 const REST_END_PATTERN_MS = [500, 200, 500];
 const HAPTIC_PATTERNS_MS: Record<HapticKind, number[]> = {
   tick: [10],

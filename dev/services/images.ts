@@ -1,7 +1,6 @@
 import type { ImageRequest, ImageService } from '@/services/images';
 import { captureRef } from 'react-native-view-shot';
 
-
 import { downloadFile } from './files';
 import { isFaultEnabled } from '../faults';
 

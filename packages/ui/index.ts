@@ -14,7 +14,7 @@ export { SegmentedPicker } from './controls/SegmentedPicker';
 export { ToggleChip } from './controls/ToggleChip';
 export { FieldError } from './forms/FieldError';
 export { NumberInput } from './forms/NumberInput';
-export { NumberStepper } from './forms/NumberStepper';
+export { SpinButton } from './forms/SpinButton';
 export { SearchBox } from './forms/SearchBox';
 export { TextField } from './forms/TextField';
 export { Card } from './layout/Card';

@@ -35,3 +35,10 @@ test('an exercise with only assisted sets opens on its volume', async () => {
 
   expect(screen.getByTestId('point-readout')).toHaveTextContent(/^160 kg/);
 });
+
+test('the picker shows the bodyweight set with the most reps', async () => {
+  await launchApp(createDipDiary([createSet(0, 5), createSet(0, 12)]));
+  await pressButton('Chest');
+
+  expect(screen.getByText('Bodyweight × 12 · Today')).toBeOnTheScreen();
+});

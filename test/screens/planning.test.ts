@@ -23,6 +23,7 @@ import {
   pressLogRow,
   saveField,
   saveName,
+  toggleSwitch,
 } from '../support/userActions';
 
 const LOGGED_ROW = '100 kg × 5 | 1RM 116.7 kg';
@@ -274,4 +275,13 @@ describe('routines', () => {
     await pressButton('Undo');
     expect(describeButton('Push')).toBe('Push | Bench Press · Dip');
   });
+});
+
+test('an extra warm-up leaves the planned sets as they are', async () => {
+  await launchWithCopy();
+  await pressButton('Squat', 'Warm-up, RPE');
+  await toggleSwitch('Warm-up');
+  await pressButton('Add set');
+
+  expect(screen.getAllByText('Planned')).toHaveLength(3);
 });

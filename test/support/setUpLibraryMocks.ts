@@ -21,9 +21,6 @@ const themeCss = readFileSync(require.resolve('@chalkmark/ui/theme/colors.css'),
 const colorMatches = [...themeCss.matchAll(/(--color-[\w-]+): (#\w+)/g)];
 const colors = {
   ...Object.fromEntries(colorMatches.map(([, name, value]) => [name, value])),
-  '--color-accent': '#000000',
-  '--color-accent-foreground': '#000000',
-  '--color-default': '#000000',
   '--theme': 'default',
 };
 Uniwind.updateCSSVariables('light', colors);

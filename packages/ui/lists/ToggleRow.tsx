@@ -1,4 +1,3 @@
-import { Switch } from 'heroui-native/switch';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -13,10 +12,7 @@ type ToggleRowProps = {
   onChange: (isOn: boolean) => void;
 };
 
-/**
- * The whole row is the switch. HeroUI's only draws the state, because it always reports an English
- * "on" or "off". Classes position its thumb, because its animation has no effect in a browser.
- */
+/** The whole row is the switch. */
 export function ToggleRow({ label, icon, isOn, onChange }: ToggleRowProps): ReactNode {
   return (
     <PressTarget
@@ -27,18 +23,8 @@ export function ToggleRow({ label, icon, isOn, onChange }: ToggleRowProps): Reac
       onPress={() => onChange(!isOn)}
     >
       <Row title={label} icon={icon}>
-        <View aria-hidden className="pointer-events-none">
-          <Switch
-            tabIndex={-1}
-            isSelected={isOn}
-            isAnimatedStyleActive={false}
-            className={`h-8 w-13 ${isOn ? 'bg-action' : 'bg-recess'}`}
-          >
-            <Switch.Thumb
-              isAnimatedStyleActive={false}
-              className={`size-6 ${isOn ? 'left-6 bg-on-action' : 'left-1 bg-quiet'}`}
-            />
-          </Switch>
+        <View className={`w-13 rounded-full p-1 ${isOn ? 'items-end bg-action' : 'bg-recess'}`}>
+          <View className={`size-6 rounded-full ${isOn ? 'bg-on-action' : 'bg-quiet'}`} />
         </View>
       </Row>
     </PressTarget>

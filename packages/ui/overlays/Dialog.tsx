@@ -11,6 +11,7 @@ export type DialogProps = PropsWithChildren<{
   cancelLabel: string;
   confirmLabel: string;
   isDestructive?: boolean;
+  isConfirmDisabled?: boolean;
   /** Does not close the dialog, so that a form can refuse its input. */
   onConfirm: () => void;
 }>;
@@ -22,6 +23,7 @@ export function Dialog({
   cancelLabel,
   confirmLabel,
   isDestructive,
+  isConfirmDisabled,
   onConfirm,
   children,
 }: DialogProps): ReactNode {
@@ -45,6 +47,7 @@ export function Dialog({
         <Button
           label={confirmLabel}
           variant={isDestructive ? 'destructive' : 'primary'}
+          disabled={isConfirmDisabled}
           onPress={onConfirm}
           className="min-w-2/5 grow"
         />

@@ -21,13 +21,14 @@ beforeEach(() => {
   now = 1000;
 });
 
-function writeBackup(reason) {
+function writeBackup(reason, commitChange?) {
   now += 1;
   return writeAutomaticBackup(files, {
     diary: builder.diary,
     settings: DEFAULT_SETTINGS,
     reason,
     now,
+    commitChange,
   });
 }
 
@@ -55,7 +56,24 @@ test('the last three training days are kept, newest first', async () => {
 test('backups before imports and restores do not displace the daily ones', async () => {
   await logAndBackUp(DATES);
   for (const reason of ['import', 'import', 'import', 'restore']) await writeBackup(reason);
-  expect(await listField('reason')).toEqual(['restore', 'import', 'daily', 'daily', 'daily']);
+  expect(await listField('reason')).toEqual([
+    'restore',
+    'import',
+    'import',
+    'daily',
+    'daily',
+    'daily',
+  ]);
+});
+
+test('a refused import leaves the backups as they were', async () => {
+  for (const reason of ['import', 'import']) await writeBackup(reason);
+  const fileNames = await listField('fileName');
+  const refuseImport = () => {
+    throw new Error('Storage full');
+  };
+  await expect(writeBackup('import', refuseImport)).rejects.toThrow('Storage full');
+  expect(await listField('fileName')).toEqual(fileNames);
 });
 
 test('a failed write deletes no backup', async () => {

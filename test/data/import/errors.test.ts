@@ -1,4 +1,5 @@
-import { assertImportSize, decodeUtf8, MAX_IMPORT_BYTE_COUNT } from '@/data/import/decodeUtf8';
+import { decodeUtf8 } from '@/data/import/decodeUtf8';
+import { assertImportSize, MAX_IMPORT_BYTE_COUNT } from '@/data/import/importSize';
 import { readExport } from '@/data/import/readExport';
 
 import { createSheet, readFixture } from './importHelpers';

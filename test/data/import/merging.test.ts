@@ -78,3 +78,8 @@ test('a new exercise restores its deleted body part, with the exercises deleted 
   expect(builder.getBodyPart('Legs').deletedAt).toBeNull();
   expect(builder.getExercise('Squat').deletedAt).toBeNull();
 });
+
+test('skips a row whose exercise name is invisible', async () => {
+  const { plan } = await importText(`${TWO_DAYS}2024-03-18,\u200b,20,10`);
+  expect(plan.skipped.map(group => group.reason)).toEqual(['missingExercise']);
+});

@@ -1,10 +1,8 @@
-import { Row, type IconSource } from '@chalkmark/ui';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import { Row } from '@chalkmark/ui';
 import type { ReactNode } from 'react';
 
 import { listExerciseSessions } from '@/domain/diary/queries';
-import type { Exercise, ExerciseType, Session } from '@/domain/model';
+import type { Exercise, Session } from '@/domain/model';
 import { findBestSet } from '@/domain/setMetrics';
 import { countDaysSince } from '@/domain/staleness';
 import { sumCardioLogs } from '@/domain/totals';
@@ -14,10 +12,7 @@ import { formatSeconds } from '@/formatting/numberFormatters';
 import { useToday } from '@/stores/clockHooks';
 import { useDiaryState } from '@/stores/diaryHooks';
 
-export const EXERCISE_ICONS: Record<ExerciseType, IconSource> = {
-  strength: Dumbbell,
-  cardio: HeartPulse,
-};
+import { EXERCISE_ICONS } from './exerciseIcons';
 
 type ExerciseRowProps = {
   exercise: Exercise;

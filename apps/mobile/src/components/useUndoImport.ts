@@ -10,7 +10,6 @@ export function useUndoImport(): (() => void) | null {
   const canUndo = useDiaryState(state => state.undoStep?.type === 'import');
   if (!canUndo) return null;
   return () => {
-    undoLastChange();
-    showToast(t('dataTransfer.importUndone'));
+    showToast(t(undoLastChange() ? 'dataTransfer.importUndone' : 'dataTransfer.undoFailed'));
   };
 }

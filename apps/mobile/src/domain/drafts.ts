@@ -1,5 +1,5 @@
 import type { Diary } from './diary/diary';
-import { getRow, listDateSessions } from './diary/queries';
+import { getRow, hasBodyPart, listDateSessions } from './diary/queries';
 import type { DraftEntry, EntryKey, Exercise, ExerciseLogs, Id, LocalDate, Session } from './model';
 import { compareByOrder } from './ordering';
 
@@ -49,10 +49,10 @@ export function removePlannedLogs(drafts: Drafts, shouldRemove: (logId: Id) => b
 
 /** Drafts are written after the diary, so a kill between the two writes leaves them stale. */
 export function reconcileDrafts(diary: Diary, drafts: Drafts): Drafts {
-  const { bodyParts, exercises, sets, cardioLogs } = diary.rows;
+  const { exercises, sets, cardioLogs } = diary.rows;
   const validDrafts = drafts.filter(draft => {
     const exercise = exercises.get(draft.exerciseId);
-    return exercise?.deletedAt === null && bodyParts.has(exercise.bodyPartId);
+    return exercise?.deletedAt === null && hasBodyPart(diary, exercise);
   });
   return removePlannedLogs(validDrafts, logId => sets.has(logId) || cardioLogs.has(logId));
 }

@@ -10,7 +10,7 @@ type BarbellLoad = {
 
 const PLATE_STEP = NUMBER_RULES.plateWeight.step;
 
-/** The fewest plates that come closest to `weight` without exceeding it. */
+/** The fewest plates that come closest to `weight` without exceeding it. At least the bar. */
 export function calculateBarbellLoad(weight: number, setup: BarbellSetup): BarbellLoad {
   const plateWeights = [...setup.plateWeights].sort((first, second) => second - first);
   const targetStepCount = Math.floor((weight - setup.barWeight) / 2 / PLATE_STEP);
@@ -21,8 +21,9 @@ export function calculateBarbellLoad(weight: number, setup: BarbellSetup): Barbe
   for (let stepCount = 1; stepCount <= targetStepCount; stepCount += 1) {
     let best: number[] | undefined;
     for (const plateWeight of plateWeights) {
-      const rest = solutions[stepCount - plateWeight / PLATE_STEP];
-      if (rest && (!best || rest.length + 1 < best.length)) best = [plateWeight, ...rest];
+      const otherPlates = solutions[stepCount - plateWeight / PLATE_STEP];
+      if (otherPlates && (!best || otherPlates.length + 1 < best.length))
+        best = [plateWeight, ...otherPlates];
     }
     solutions.push(best);
   }

@@ -13,7 +13,7 @@ export function measureSet(set: SetValues, metric: SetMetric, unit: WeightUnit):
   return metric === 'weight' ? weight : calculateOneRepMax(weight, set.reps);
 }
 
-/** The first of `sets` with the highest `metric`, or null if none has that figure. */
+/** The set with the highest `metric`, and then the most reps. Null if none has that figure. */
 export function findBestSet(
   sets: readonly SetValues[],
   metric: SetMetric,
@@ -22,7 +22,9 @@ export function findBestSet(
   let best: BestSet | null = null;
   for (const set of sets) {
     const value = measureSet(set, metric, unit);
-    if (value !== null && (best === null || value > best.value)) best = { set, value };
+    if (value === null) continue;
+    if (best === null || (value - best.value || set.reps - best.set.reps) > 0)
+      best = { set, value };
   }
   return best;
 }

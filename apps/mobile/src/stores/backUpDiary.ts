@@ -3,15 +3,21 @@ import { isDiaryEmpty } from '@/domain/diary/queries';
 
 import type { Stores } from './createStores';
 
-/** A damaged or empty diary is skipped, because its backup would displace a good one. */
-export async function backUpDiary(stores: Stores, reason: BackupReason): Promise<void> {
+/**
+ * Backs up the diary, then calls `commitChange`. A damaged or empty diary is not backed up, because
+ * its backup would displace a good one.
+ */
+export async function backUpDiary(
+  stores: Stores,
+  reason: BackupReason,
+  commitChange?: () => void,
+): Promise<void> {
   const { diary } = stores.diaryStore.getState();
-  if (stores.storageStatusStore.getState().isDamaged || isDiaryEmpty(diary)) return;
+  if (stores.storageStatusStore.getState().isDamaged || isDiaryEmpty(diary)) {
+    commitChange?.();
+    return;
+  }
   const settings = stores.settingsStore.getState();
-  await writeAutomaticBackup(stores.services.backupFiles, {
-    diary,
-    settings,
-    reason,
-    now: Date.now(),
-  });
+  const request = { diary, settings, reason, now: Date.now(), commitChange };
+  await writeAutomaticBackup(stores.services.backupFiles, request);
 }

@@ -15,7 +15,8 @@ export type DiaryActions = {
   applyEdit: <Edit extends DiaryEdit>(createEdit: (context: EditContext) => Edit) => Edit;
   /** Returns false, and changes nothing, if storage cannot hold `change`. */
   applyImport: (change: DiaryChange) => boolean;
-  undoLastChange: () => void;
+  /** Returns false, and changes nothing, if storage refuses to undo an import. */
+  undoLastChange: () => boolean;
 };
 
 export type DiaryState = {
@@ -75,14 +76,13 @@ export function createDiaryStore({
 
       undoLastChange() {
         const { undoStep } = getState();
-        if (!undoStep) return;
-        if (undoStep.type === 'edit') {
-          commitEdit(undoStep, null);
-        } else if (database.commitBulkChange(undoStep.change)) {
+        if (undoStep?.type === 'import') {
+          if (!database.commitBulkChange(undoStep.change)) return false;
           setState({ diary: database.getDiary(), undoStep: null });
-        } else {
-          reportFailedWrite();
+        } else if (undoStep) {
+          commitEdit(undoStep, null);
         }
+        return true;
       },
     };
 

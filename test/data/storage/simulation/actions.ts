@@ -30,7 +30,9 @@ export const STORAGE_ACTIONS = {
   undoChange(simulation: Simulation) {
     const { undoModel } = simulation;
     const isImport = simulation.app.diaryStore.getState().undoStep?.type === 'import';
-    const isSaved = simulation.attemptSave(app => app.undoLastChange());
+    const isSaved = isImport
+      ? simulation.attemptAllOrNothing(app => app.undoLastChange())
+      : simulation.attemptSave(app => app.undoLastChange());
     if (!undoModel || (isImport && !isSaved)) return;
     if (isImport) simulation.recordBulkChange(undoModel);
     else simulation.recordChange(undoModel, isSaved);

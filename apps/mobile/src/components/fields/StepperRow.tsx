@@ -1,4 +1,4 @@
-import { NumberStepper } from '@chalkmark/ui';
+import { SpinButton } from '@chalkmark/ui';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +6,7 @@ import type { NumberRule } from '@/domain/limits';
 import { stepNumberInput, type NumberInputError } from '@/domain/numberInput';
 import { useFormatters } from '@/formatting/FormattersContext';
 
-import { FieldRow } from './FieldRow';
+import { InputGroup } from './InputGroup';
 
 export type NumberFieldProps = {
   rule: NumberRule;
@@ -43,8 +43,8 @@ export function StepperRow({
   }
 
   return (
-    <FieldRow errorMessage={error && describeNumberError(error)}>
-      <NumberStepper
+    <InputGroup errorMessage={error && describeNumberError(error)}>
+      <SpinButton
         decreaseLabel={t('common.decrease', { label })}
         increaseLabel={t('common.increase', { label })}
         doneLabel={t('common.done')}
@@ -54,6 +54,6 @@ export function StepperRow({
         {...props}
       />
       {children}
-    </FieldRow>
+    </InputGroup>
   );
 }

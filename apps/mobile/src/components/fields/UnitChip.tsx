@@ -3,7 +3,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FIELD_ACCESSORY_CLASS } from './FieldRow';
+import { FIELD_ACCESSORY_CLASS } from './InputGroup';
 
 /** Shows a unit, and switches to the other one when pressed. */
 export function UnitChip({ unit, onPress }: { unit: string; onPress: () => void }): ReactNode {

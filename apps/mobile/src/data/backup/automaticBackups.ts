@@ -7,8 +7,7 @@ import type { BackupFileService } from '@/services/files';
 import { encodeSnapshot } from './snapshotCodec';
 
 const BACKUP_REASONS = ['daily', 'import', 'restore', 'recovery'] as const;
-const MAX_DAILY_COUNT = 3;
-const MAX_OTHER_COUNT = 2;
+const MAX_COUNTS = { daily: 3, import: 2, restore: 2, recovery: 1 };
 // Android drops an app from the system backup above 25 MB, and the store can take 16 MB of that.
 const MAX_TOTAL_BYTE_COUNT = 8 * 1024 * 1024;
 const MIN_KEPT_COUNT = 2;
@@ -25,7 +24,14 @@ export type AutomaticBackup = {
   lastWorkoutDate: LocalDate;
 };
 
-type BackupRequest = { diary: Diary; settings: Settings; reason: BackupReason; now: Timestamp };
+type BackupRequest = {
+  diary: Diary;
+  settings: Settings;
+  reason: BackupReason;
+  now: Timestamp;
+  /** The import or restore that the backup precedes. If it throws, the backups stay as they were. */
+  commitChange?: () => void;
+};
 
 /** Newest first. Everything that it returns comes from file names, so no file is read. */
 export async function listAutomaticBackups(files: BackupFileService): Promise<AutomaticBackup[]> {
@@ -56,22 +62,33 @@ function shouldKeepBackup(
   );
   if (totalByteCount > MAX_TOTAL_BYTE_COUNT && newerBackups.length >= MIN_KEPT_COUNT) return false;
 
-  const dailyBackups = newerBackups.filter(({ reason }) => reason === 'daily');
-  if (backup.reason !== 'daily') return newerBackups.length - dailyBackups.length < MAX_OTHER_COUNT;
-  const isSuperseded = dailyBackups.some(daily => daily.lastWorkoutDate === backup.lastWorkoutDate);
-  return !isSuperseded && dailyBackups.length < MAX_DAILY_COUNT;
+  const peers = newerBackups.filter(({ reason }) => reason === backup.reason);
+  const isSuperseded =
+    backup.reason === 'daily' &&
+    peers.some(peer => peer.lastWorkoutDate === backup.lastWorkoutDate);
+  return !isSuperseded && peers.length < MAX_COUNTS[backup.reason];
 }
 
 /** Writes a backup, and only then deletes those that it makes surplus. */
 export async function writeAutomaticBackup(
   files: BackupFileService,
-  { diary, settings, reason, now }: BackupRequest,
+  { diary, settings, reason, now, commitChange }: BackupRequest,
 ): Promise<void> {
   const { workoutDates } = diary;
   const fileName = `${reason}_${now}_${workoutDates.length}_${workoutDates.at(-1) ?? ''}.json`;
   await files.writeFile(fileName, encodeSnapshot({ rows: listVisibleRows(diary), settings }));
+  try {
+    commitChange?.();
+  } catch (error) {
+    await files.deleteFile(fileName);
+    throw error;
+  }
+  // Surplus files do no harm, and the next backup deletes them.
+  await deleteSurplusBackups(files, fileName).catch(() => undefined);
+}
 
-  // The new file is always kept, even if a clock that was set back makes it look old.
+/** Always keeps `fileName`, even if a clock that was set back makes it look old. */
+async function deleteSurplusBackups(files: BackupFileService, fileName: string): Promise<void> {
   const backups = await listAutomaticBackups(files);
   const keptBackups = backups.filter(backup => backup.fileName === fileName);
   for (const backup of backups.filter(candidate => candidate.fileName !== fileName)) {

@@ -103,8 +103,8 @@ function buildSession(diary: Diary, entryId: Id): Session | undefined {
 }
 
 /**
- * Updates the maps and indexes of `diary` in place, so that the cost follows the size of `change`
- * and not of the diary. The returned object replaces `diary`; its new identity signals the change.
+ * Updates the maps and indexes of `diary` in place, so that no other day's rows are visited or
+ * copied. The returned object replaces `diary`; its new identity signals the change.
  */
 export function applyChange(diary: Diary, change: DiaryChange): Diary {
   const replacements: RowReplacements = {};

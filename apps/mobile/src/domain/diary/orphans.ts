@@ -1,5 +1,5 @@
 import type { Diary } from './diary';
-import { listRows } from './queries';
+import { hasBodyPart, listRows } from './queries';
 
 /** Counts broken references. No edit creates one, so any is a sign that stored data was lost. */
 export function countOrphans(diary: Diary): number {
@@ -10,7 +10,7 @@ export function countOrphans(diary: Diary): number {
   ].filter(entryId => !diary.rows.entries.has(entryId));
   const emptyWorkoutCount = diary.rows.workouts.size - diary.workoutDates.length;
   const exercisesWithoutBodyPart = listRows(diary, 'exercises').filter(
-    exercise => !diary.rows.bodyParts.has(exercise.bodyPartId),
+    exercise => !hasBodyPart(diary, exercise),
   );
   return (
     hiddenEntryCount + missingEntryIds.length + emptyWorkoutCount + exercisesWithoutBodyPart.length

@@ -48,6 +48,11 @@ export function listActiveExercises(diary: Diary, bodyPartId: Id): Exercise[] {
   return listBodyPartExercises(diary, bodyPartId).filter(exercise => exercise.deletedAt === null);
 }
 
+/** False only for an orphan. */
+export function hasBodyPart(diary: Diary, exercise: Exercise): boolean {
+  return diary.rows.bodyParts.has(exercise.bodyPartId);
+}
+
 export function getExerciseBodyPart(diary: Diary, exerciseId: Id): BodyPart {
   return getRow(diary, 'bodyParts', getRow(diary, 'exercises', exerciseId).bodyPartId);
 }

@@ -1,13 +1,11 @@
 import type { DiaryRows } from '../model';
 import type { Diary } from './diary';
-import { findWorkout, listDateSessions, listRows } from './queries';
+import { findWorkout, hasBodyPart, listDateSessions, listRows } from './queries';
 
 /** Every row except orphans, so that each reference in the result can be resolved. */
 export function listVisibleRows(diary: Diary): DiaryRows {
   const sessions = diary.workoutDates.flatMap(date => listDateSessions(diary, date));
-  const exercises = listRows(diary, 'exercises').filter(exercise =>
-    diary.rows.bodyParts.has(exercise.bodyPartId),
-  );
+  const exercises = listRows(diary, 'exercises').filter(exercise => hasBodyPart(diary, exercise));
   const exerciseIds = new Set(exercises.map(exercise => exercise.id));
   return {
     bodyParts: listRows(diary, 'bodyParts'),

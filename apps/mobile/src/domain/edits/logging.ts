@@ -93,14 +93,16 @@ function logExercises(
   };
 }
 
-/** The new set replaces the entry's next planned set, if there is one, and takes its id. */
+/** The new set replaces the entry's next planned set and takes its id, unless it is an extra warm-up. */
 export function logSet(
   context: EditContext,
   entryKey: EntryKey,
   values: SetValues,
 ): DiaryEdit & { setId: Id } {
   const { date, exerciseId } = entryKey;
-  const id = findDraft(context.drafts, entryKey)?.sets[0]?.id ?? context.createId();
+  const plannedSet = findDraft(context.drafts, entryKey)?.sets[0];
+  const isExtraWarmUp = values.warmUp && !plannedSet?.warmUp;
+  const id = plannedSet && !isExtraWarmUp ? plannedSet.id : context.createId();
   const addition = { exerciseId, sets: [{ ...values, id }], cardioLogs: [] };
   return { ...logExercises(context, date, [addition]), setId: id };
 }

@@ -1,6 +1,12 @@
 import { deleteRow, putRow } from '../diary/change';
 import type { Diary } from '../diary/diary';
-import { findSessionBefore, getRow, listDateSessions, listRows } from '../diary/queries';
+import {
+  findSessionBefore,
+  getRow,
+  hasBodyPart,
+  listDateSessions,
+  listRows,
+} from '../diary/queries';
 import { MAX_NAME_LENGTHS } from '../limits';
 import type { Exercise, Id, LocalDate, Routine } from '../model';
 import { cleanName, validateName, type NameError } from '../names';
@@ -11,7 +17,7 @@ import { planExercises, type PlanEdit } from './planning';
 export function listRoutineExercises(diary: Diary, routine: Routine): Exercise[] {
   return routine.exerciseIds
     .flatMap(id => diary.rows.exercises.get(id) ?? [])
-    .filter(exercise => diary.rows.bodyParts.has(exercise.bodyPartId));
+    .filter(exercise => hasBodyPart(diary, exercise));
 }
 
 /** Pass `id` when renaming, so that the routine is not its own duplicate. */

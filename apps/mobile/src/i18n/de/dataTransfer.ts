@@ -38,6 +38,8 @@ export const dataTransfer: Translation<typeof english> = {
     'Du kannst das rückgängig machen, auch in den Einstellungen, bis du dein Tagebuch änderst oder die App schließt.',
   undoImport: 'Import rückgängig machen',
   importUndone: 'Import rückgängig gemacht',
+  undoFailed:
+    'Der Import ließ sich nicht rückgängig machen. Gib Speicher frei und versuche es in den Einstellungen erneut.',
   restoreTitle: 'Diese Sicherung wiederherstellen?',
   restoreMessage: 'Sie ersetzt dein Tagebuch und deine Einstellungen.',
   now: 'Jetzt',

@@ -36,7 +36,7 @@ export const settings: Translation<typeof english> = {
   deleteAll: 'Alle Daten löschen',
   deleteAllTitle: 'Alle Daten löschen?',
   deleteAllMessage:
-    'Alle Trainings, Übungen, Einstellungen und automatischen Sicherungen auf diesem Handy werden gelöscht. Das lässt sich nicht rückgängig machen.',
+    'Alle Trainings, Übungen, Einstellungen und automatischen Sicherungen auf diesem Handy werden gelöscht. Das lässt sich nicht rückgängig machen. Wenn du vorher exportierst, prüfe, ob die Datei angekommen ist.',
   exportFirst: 'Erst eine Sicherung exportieren',
   appearance: 'Darstellung',
   theme: 'Design',

@@ -33,6 +33,7 @@ export const dataTransfer = {
     'You can undo this, also from Settings, until you change your diary or close the app.',
   undoImport: 'Undo import',
   importUndone: 'Import undone',
+  undoFailed: 'The import couldn’t be undone. Free up some storage and try again from Settings.',
   restoreTitle: 'Restore this backup?',
   restoreMessage: 'It replaces your diary and settings.',
   now: 'Now',

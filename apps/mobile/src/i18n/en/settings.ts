@@ -32,7 +32,7 @@ export const settings = {
   deleteAll: 'Delete all data',
   deleteAllTitle: 'Delete all data?',
   deleteAllMessage:
-    'This erases every workout, exercise, setting and automatic backup on this phone. It can’t be undone.',
+    'This erases every workout, exercise, setting and automatic backup on this phone. It can’t be undone. If you export first, check that the file has arrived.',
   exportFirst: 'Export a backup first',
   appearance: 'Appearance',
   theme: 'Theme',

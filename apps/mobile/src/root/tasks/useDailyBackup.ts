@@ -26,7 +26,7 @@ export function useDailyBackup(isEnabled: boolean): void {
   const checkedDiaryRef = useRef(diary);
 
   useEffect(() => {
-    if (!isEnabled || !isForeground || diary.workoutDates.length === 0) return;
+    if (!isEnabled || !isForeground) return;
 
     async function refreshBackup(): Promise<void> {
       const hasChanged = diary !== checkedDiaryRef.current;

@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { isJsonFile, parseBackup } from '@/data/backup/parseBackup';
 import { scaleProgress } from '@/data/import/batches';
 import { createImportChange } from '@/data/import/createImportChange';
-import { assertImportSize, decodeUtf8, MAX_IMPORT_BYTE_COUNT } from '@/data/import/decodeUtf8';
+import { decodeUtf8 } from '@/data/import/decodeUtf8';
+import { assertImportSize, MAX_IMPORT_BYTE_COUNT } from '@/data/import/importSize';
 import { planImport } from '@/data/import/planImport';
 import { readExport } from '@/data/import/readExport';
 import type {
@@ -93,9 +94,10 @@ export function useImportFlow(task: TransferTask): ImportFlow {
     { plan, bodyPartNames }: ImportPreview,
     onProgress: ProgressListener,
   ): Promise<void> {
-    await backUpDiary(stores, 'import');
     const change = await createImportChange(createEditContext(), plan, bodyPartNames, onProgress);
-    if (!applyImport(change)) throw new StorageFullError();
+    await backUpDiary(stores, 'import', () => {
+      if (!applyImport(change)) throw new StorageFullError();
+    });
     setState({ step: 'done', plan });
   }
 

@@ -22,17 +22,16 @@ export function useRestore({ runTask }: TransferTask): RestoreActions {
   const stores = useStores();
   const { services, database, relaunchApp } = stores;
 
-  async function restoreBackup({ rows, settings }: Backup): Promise<void> {
-    await backUpDiary(stores, 'restore');
+  function restoreBackup({ rows, settings }: Backup): void {
     if (!database.replaceContents(rows, settings)) throw new StorageFullError();
     relaunchApp();
     showToast(t('dataTransfer.restored'));
   }
 
   function offerBackup(backup: Backup): void {
-    openDialog(
-      <RestoreDialog backup={backup} onConfirm={() => runTask(() => restoreBackup(backup))} />,
-    );
+    const handleConfirm = (): void =>
+      runTask(() => backUpDiary(stores, 'restore', () => restoreBackup(backup)));
+    openDialog(<RestoreDialog backup={backup} onConfirm={handleConfirm} />);
   }
 
   function offerAutomaticBackup({ fileName }: AutomaticBackup): void {

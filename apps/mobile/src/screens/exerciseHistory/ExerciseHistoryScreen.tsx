@@ -3,7 +3,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EXERCISE_ICONS } from '@/components/ExerciseRow';
+import { EXERCISE_ICONS } from '@/components/exerciseIcons';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { useRouteRow } from '@/components/useRouteRow';
 import { useStackNavigation } from '@/components/useStackNavigation';
@@ -15,6 +15,7 @@ import { useToday } from '@/stores/clockHooks';
 import { useDiary } from '@/stores/diaryHooks';
 
 import { SessionCard } from './SessionCard';
+
 
 const CARDS_PER_SCREEN = 4;
 

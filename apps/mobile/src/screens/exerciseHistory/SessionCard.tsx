@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { SetTags } from '@/components/tags';
 import { useStackNavigation } from '@/components/useStackNavigation';
 import type { Id, Session } from '@/domain/model';
-import { measureSession, type SessionMetric } from '@/domain/sessionMetrics';
+import { isBodyweightOnly, measureSession, type SessionMetric } from '@/domain/sessionMetrics';
 import { useFormatters } from '@/formatting/FormattersContext';
 import { useMetricFigure } from '@/formatting/useMetricFigure';
 import { useToday } from '@/stores/clockHooks';
@@ -17,7 +17,8 @@ type SessionCardProps = { session: Session; recordSetIds: ReadonlySet<Id> };
 
 function listSummaryMetrics(session: Session): SessionMetric[] {
   if (session.sets.length === 0) return ['duration', 'distance', 'pace', 'calories'];
-  return session.sets.some(set => set.weight > 0) ? ['weight', 'volume', 'oneRepMax'] : ['reps'];
+  if (!isBodyweightOnly([session])) return ['weight', 'volume', 'oneRepMax'];
+  return session.sets.some(set => set.weight > 0) ? ['reps', 'volume'] : ['reps'];
 }
 
 export function SessionCard({ session, recordSetIds }: SessionCardProps): ReactNode {
@@ -35,7 +36,6 @@ export function SessionCard({ session, recordSetIds }: SessionCardProps): ReactN
   const { date, exerciseId } = session;
   const day = formatDay(date, 'weekdayDayMonth', today);
 
-  // Index keys let the list reuse these views when it recycles the card for another session.
   return (
     <Card className="mb-2 gap-2 p-4">
       <View className="-my-3 -mr-3 flex-row items-center">
@@ -50,9 +50,9 @@ export function SessionCard({ session, recordSetIds }: SessionCardProps): ReactN
         />
       </View>
       <View className="gap-0.5">
-        {session.sets.map((set, index) => (
+        {session.sets.map(set => (
           <View
-            key={index}
+            key={set.id}
             className="min-h-6 flex-row flex-wrap content-center items-center gap-x-2"
           >
             <Text>{describeSet(set)}</Text>
@@ -60,7 +60,7 @@ export function SessionCard({ session, recordSetIds }: SessionCardProps): ReactN
           </View>
         ))}
         {session.cardioLogs.length > 1 &&
-          session.cardioLogs.map((log, index) => <Text key={index}>{describeCardioLog(log)}</Text>)}
+          session.cardioLogs.map(log => <Text key={log.id}>{describeCardioLog(log)}</Text>)}
       </View>
       <View className="border-t border-divider pt-3">
         <FigureRow figures={figures} isCompact />

@@ -38,7 +38,7 @@ export function BodyWeightGraph(): ReactNode {
   return (
     <GraphCard
       points={points}
-      isRiseGood={false}
+      isHigherBetter={false}
       createFigure={value => ({ value: formatRounded(value), unit: defaultUnit })}
       describePoint={point =>
         t('graphs.weekAverage', { weight: formatRounded(point.average, defaultUnit) })

@@ -57,7 +57,7 @@ export function ExerciseGraph({ exercise }: { exercise: Exercise }): ReactNode {
       <GraphCard
         points={points}
         minValueStep={metric === 'duration' ? 60 : 1}
-        isRiseGood
+        isHigherBetter
         createFigure={value => createFigure(metric, value)}
         describePoint={point => point.set && describeSet(point.set)}
         renderAccessory={point => point.sets.some(set => recordSetIds.has(set.id)) && <RecordTag />}

@@ -21,7 +21,7 @@ export type PointPresentation<Point> = {
   createFigure: (value: number) => { value: string; unit?: string };
   describePoint: (point: Point) => string | undefined;
   /** Whether a higher value is progress. Body weight, for one, may be meant to fall. */
-  isRiseGood: boolean;
+  isHigherBetter: boolean;
   renderAccessory: (point: Point) => ReactNode;
 };
 
@@ -35,7 +35,7 @@ type PointReadoutProps<Point> = PointPresentation<Point> & {
 /** The selected point's value and date, the change over the range, and buttons to step. */
 export function PointReadout<Point extends ChartPoint>(props: PointReadoutProps<Point>): ReactNode {
   const { points, selectedPoint, range, onSelectDate } = props;
-  const { createFigure, describePoint, isRiseGood, renderAccessory } = props;
+  const { createFigure, describePoint, isHigherBetter, renderAccessory } = props;
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const today = useToday();
@@ -74,7 +74,7 @@ export function PointReadout<Point extends ChartPoint>(props: PointReadoutProps<
                 : t('graphs.rangeChange', { change, range: t(`graphs.ranges.${range}`) })
             }
             icon={delta > 0 ? TrendingUp : TrendingDown}
-            tone={delta > 0 && isRiseGood ? 'done' : 'primary'}
+            tone={delta > 0 && isHigherBetter ? 'done' : 'primary'}
           />
         )}
       </View>

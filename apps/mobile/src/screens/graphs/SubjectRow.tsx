@@ -4,10 +4,11 @@ import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EXERCISE_ICONS } from '@/components/ExerciseRow';
+import { EXERCISE_ICONS } from '@/components/exerciseIcons';
 import { describeExercise } from '@/formatting/describeExercise';
 import type { GraphSubject } from '@/routes';
 import { useDiary } from '@/stores/diaryHooks';
+
 
 /** Names what a graph shows. */
 export function SubjectRow({

@@ -40,7 +40,7 @@ export type LogForm<Values, Fields, Errors> = LogFormCommands & {
   startEditing: (log: WithId<Values>) => void;
 };
 
-type FormState<Fields> = { fields: Fields; editedLogId: Id | null; wasRefused: boolean };
+type FormState<Fields> = { fields: Fields; editedLogId: Id | null; hasFailedValidation: boolean };
 
 /** The form of both loggers: it adds a log, or edits or deletes an existing one. */
 export function useLogForm<Values, Fields, Errors>(
@@ -56,8 +56,8 @@ export function useLogForm<Values, Fields, Errors>(
   const [stateByExercise, setStateByExercise] = useState<Partial<Record<Id, FormState<Fields>>>>(
     {},
   );
-  const initialState = { fields: suggestedFields, editedLogId: null, wasRefused: false };
-  const { fields, editedLogId, wasRefused } = stateByExercise[exerciseId] ?? initialState;
+  const initialState = { fields: suggestedFields, editedLogId: null, hasFailedValidation: false };
+  const { fields, editedLogId, hasFailedValidation } = stateByExercise[exerciseId] ?? initialState;
   const { values, errors } = parseFields(fields);
 
   function updateState(update: (state: FormState<Fields>) => FormState<Fields>): void {
@@ -87,12 +87,12 @@ export function useLogForm<Values, Fields, Errors>(
   }
 
   function startEditing(log: WithId<Values>): void {
-    replaceState({ fields: createFields(log), editedLogId: log.id, wasRefused: false });
+    replaceState({ fields: createFields(log), editedLogId: log.id, hasFailedValidation: false });
   }
 
   function submitForm(): void {
     if (values === null) {
-      updateState(state => ({ ...state, wasRefused: true }));
+      updateState(state => ({ ...state, hasFailedValidation: true }));
       feedback.playHaptic('error');
       return;
     }
@@ -110,7 +110,7 @@ export function useLogForm<Values, Fields, Errors>(
   return {
     fields,
     values,
-    errors: wasRefused ? errors : undefined,
+    errors: hasFailedValidation ? errors : undefined,
     editedLogId,
     changeFields,
     loadValues,

@@ -24,6 +24,7 @@ export function DeleteAllDialog(): ReactNode {
       message={t('settings.deleteAllMessage')}
       confirmLabel={t('common.delete')}
       isDestructive
+      isConfirmDisabled={isExporting}
       onConfirm={deleteAllData}
     >
       <Button

@@ -59,7 +59,7 @@ function convertOptionalValue(
   return roundedValue;
 }
 
-function convertSet(
+function normalizeRawSet(
   rawSet: RawSet,
   choices: ImportChoices,
   adjustments: AdjustReason[],
@@ -99,6 +99,6 @@ export function convertLog(
   adjustments: AdjustReason[],
 ): SetValues | CardioValues | SkipReason {
   return log.type === 'strength'
-    ? convertSet(log, choices, adjustments)
+    ? normalizeRawSet(log, choices, adjustments)
     : convertCardioLog(log, choices, adjustments);
 }

@@ -1,5 +1,5 @@
 import type { Diary } from '@/domain/diary/diary';
-import { getExerciseBodyPart, listRows } from '@/domain/diary/queries';
+import { getExerciseBodyPart, hasBodyPart, listRows } from '@/domain/diary/queries';
 import type { Exercise } from '@/domain/model';
 import { getNameKey } from '@/domain/names';
 
@@ -28,9 +28,7 @@ function createNameLookup(
 
 /** In order of priority. */
 function listLookups(diary: Diary, source: ExportSource): Lookup[] {
-  const exercises = listRows(diary, 'exercises').filter(exercise =>
-    diary.rows.bodyParts.has(exercise.bodyPartId),
-  );
+  const exercises = listRows(diary, 'exercises').filter(exercise => hasBodyPart(diary, exercise));
   const findByImportedName = createNameLookup(
     exercises,
     source,

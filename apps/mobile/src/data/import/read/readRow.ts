@@ -1,4 +1,5 @@
 import type { NumberRule } from '@/domain/limits';
+import { cleanName } from '@/domain/names';
 import { isValidValue } from '@/domain/numberInput';
 
 import type { ExerciseDescription, ExportNote, ExportRow, ParsedDate, SkipReason } from '../types';
@@ -40,7 +41,7 @@ export function readRow(reader: CellReader, row: CsvRow, date: ParsedDate): Expo
   const reading = readLog(reader, row);
   if (typeof reading === 'string') return reading;
   const exercise = readExercise(reader, row);
-  if (exercise.name === '') return 'missingExercise';
+  if (cleanName(exercise.name) === '') return 'missingExercise';
   const repeatCount = reader.readQuantity(row, 'setCount').value ?? 1;
   if (repeatCount === 0) return 'notPerformed';
   if (!isValidValue(repeatCount, SET_COUNT_RULE)) return 'invalidSetCount';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { NameDialog } from '@/components/dialogs/NameDialog';
-import { EXERCISE_ICONS } from '@/components/ExerciseRow';
+import { EXERCISE_ICONS } from '@/components/exerciseIcons';
 import { ActionMenu } from '@/components/menus/ActionMenu';
 import type { NewImportExercise } from '@/data/import/types';
 import { listActiveBodyParts } from '@/domain/diary/queries';
@@ -13,9 +13,10 @@ import { cleanName, validateName } from '@/domain/names';
 import { useDiary } from '@/stores/diaryHooks';
 
 import { ImportQuestions } from './ImportQuestions';
-import { ImportSummary } from './ImportSummary';
+import { ImportTotalsPanel } from './ImportTotalsPanel';
 import { ReportSection } from './ReportSection';
 import type { ImportFlow, ImportPreview } from '../useImportFlow';
+
 
 export function ImportPreviewList({
   preview,
@@ -68,7 +69,7 @@ export function ImportPreviewList({
       keyExtractor={exercise => exercise.key}
       ListHeaderComponent={
         <View className="gap-5 pb-3">
-          <ImportSummary source={parsedExport.source} plan={plan} />
+          <ImportTotalsPanel source={parsedExport.source} plan={plan} />
           <ImportQuestions
             parsedExport={parsedExport}
             answers={answers}

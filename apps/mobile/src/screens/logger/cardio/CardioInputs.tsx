@@ -3,7 +3,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FieldRow } from '@/components/fields/FieldRow';
+import { InputGroup } from '@/components/fields/InputGroup';
 import { UnitChip } from '@/components/fields/UnitChip';
 import { useFormatters } from '@/formatting/FormattersContext';
 
@@ -50,7 +50,7 @@ export function CardioInputs({ form }: { form: CardioForm }): ReactNode {
 
   return (
     <>
-      <FieldRow
+      <InputGroup
         errorMessage={
           durationPartError ? describeNumberError(durationPartError) : durationRangeMessage
         }
@@ -70,8 +70,8 @@ export function CardioInputs({ form }: { form: CardioForm }): ReactNode {
             suffix={t('common.secondUnit')}
           />
         </View>
-      </FieldRow>
-      <FieldRow errorMessage={errors?.distance && describeNumberError(errors.distance)}>
+      </InputGroup>
+      <InputGroup errorMessage={errors?.distance && describeNumberError(errors.distance)}>
         <CardioInput
           form={form}
           name="distance"
@@ -83,8 +83,8 @@ export function CardioInputs({ form }: { form: CardioForm }): ReactNode {
           unit={fields.distanceUnit}
           onPress={() => changeFields({ distanceUnit: fields.distanceUnit === 'km' ? 'mi' : 'km' })}
         />
-      </FieldRow>
-      <FieldRow errorMessage={errors?.calories && describeNumberError(errors.calories)}>
+      </InputGroup>
+      <InputGroup errorMessage={errors?.calories && describeNumberError(errors.calories)}>
         <CardioInput
           form={form}
           name="calories"
@@ -93,7 +93,7 @@ export function CardioInputs({ form }: { form: CardioForm }): ReactNode {
           suffix={t('common.calorieUnit')}
           placeholder="–"
         />
-      </FieldRow>
+      </InputGroup>
     </>
   );
 }

@@ -5,7 +5,7 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FIELD_ACCESSORY_CLASS } from '@/components/fields/FieldRow';
+import { FIELD_ACCESSORY_CLASS } from '@/components/fields/InputGroup';
 import { StepperRow } from '@/components/fields/StepperRow';
 import { WeightField } from '@/components/fields/WeightField';
 import { NUMBER_RULES } from '@/domain/limits';

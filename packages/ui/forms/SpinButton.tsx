@@ -5,18 +5,18 @@ import type { ReactNode } from 'react';
 import { NumberInput, type NumberInputProps } from './NumberInput';
 import { RepeatButton } from '../controls/RepeatButton';
 
-type NumberStepperProps = Omit<NumberInputProps, 'leading' | 'trailing'> & {
+type SpinButtonProps = Omit<NumberInputProps, 'leading' | 'trailing'> & {
   decreaseLabel: string;
   increaseLabel: string;
   onStep: (direction: -1 | 1) => void;
 };
 
-export function NumberStepper({
+export function SpinButton({
   decreaseLabel,
   increaseLabel,
   onStep,
   ...props
-}: NumberStepperProps): ReactNode {
+}: SpinButtonProps): ReactNode {
   return (
     <NumberInput
       leading={<RepeatButton label={decreaseLabel} icon={Minus} onActivate={() => onStep(-1)} />}

@@ -7,7 +7,7 @@ const AMBIGUOUS_CSV =
   'Date,Exercise,Weight,Reps\n03/04/2020,Goblet Squat,20.1,8\n03/04/2020,Plank,,\n';
 
 /** Visits the screens and states of an empty diary. */
-export async function tourEmptyScreens(app: AppDriver, visitScreen: VisitScreen) {
+export async function visitEmptyScreens(app: AppDriver, visitScreen: VisitScreen) {
   await visitScreen('welcome');
   for (const item of ['History', 'Graphs', 'RM Calculator', 'Body Parts']) {
     await app.openDrawerItem(item);
@@ -25,7 +25,7 @@ export async function tourEmptyScreens(app: AppDriver, visitScreen: VisitScreen)
 }
 
 /** Visits the screens of a workout, starting on Today of a sample diary. */
-export async function tourWorkoutScreens(app: AppDriver, visitScreen: VisitScreen) {
+export async function visitWorkoutScreens(app: AppDriver, visitScreen: VisitScreen) {
   await visitScreen('repeat', 'Repeat…');
   await visitScreen('routine', 'Edit Push');
   await visitScreen('set logger', 'Back', /^Push/, /^Bench Press/, 'Add set', 'Add set');
@@ -42,7 +42,7 @@ export async function tourWorkoutScreens(app: AppDriver, visitScreen: VisitScree
 }
 
 /** Visits the other screens, starting on Today of a sample diary. */
-export async function tourReviewScreens(app: AppDriver, visitScreen: VisitScreen) {
+export async function visitReviewScreens(app: AppDriver, visitScreen: VisitScreen) {
   await app.openDrawerItem('Body Parts');
   await visitScreen('body parts');
   await visitScreen('exercise list', /^Legs/);

@@ -41,7 +41,7 @@ function applyMutation(text, { offset, deletedCount, insertedText }) {
   return text.slice(0, index) + insertedText + text.slice(index + deletedCount);
 }
 
-const mangledTextArbitrary = fc
+const mutatedTextArbitrary = fc
   .tuple(
     fc.constantFrom(...listFixtureNames().map(readFixture)),
     fc.array(mutationArbitrary, { maxLength: 6 }),
@@ -49,8 +49,8 @@ const mangledTextArbitrary = fc
   .map(([text, mutations]) => mutations.reduce(applyMutation, text));
 
 /** An `ImportError` discards the case. Any other error fails it. */
-function assertForMangledText(assertResult) {
-  const property = fc.asyncProperty(mangledTextArbitrary, async text => {
+function assertForMutatedText(assertResult) {
+  const property = fc.asyncProperty(mutatedTextArbitrary, async text => {
     const result = await importText(text).catch(error => {
       fc.pre(!(error instanceof ImportError));
       throw error;
@@ -67,8 +67,8 @@ function listInvalidFields(log) {
   );
 }
 
-test('mangled text gives an ImportError or a valid diary', () =>
-  assertForMangledText(({ diary }) => {
+test('mutated text gives an ImportError or a valid diary', () =>
+  assertForMutatedText(({ diary }) => {
     const logs = [...listRows(diary, 'sets'), ...listRows(diary, 'cardioLogs')];
     expect(logs.flatMap(listInvalidFields)).toEqual([]);
     expect(listRows(diary, 'exercises').filter(row => validateExerciseName(diary, row))).toEqual(
@@ -80,7 +80,7 @@ test('mangled text gives an ImportError or a valid diary', () =>
     expect(countOrphans(diary)).toBe(0);
   }));
 
-test('mangled text adds nothing the second time', () =>
-  assertForMangledText(async ({ builder }, text) => {
+test('mutated text adds nothing the second time', () =>
+  assertForMutatedText(async ({ builder }, text) => {
     expect((await importText(text, { builder })).change).toEqual([]);
   }));

@@ -8,7 +8,7 @@ const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.25;
 export const FIELD_ACCESSORY_CLASS = 'min-w-[32%] grow';
 
 /** Controls side by side, with their error below them. */
-export function FieldRow({
+export function InputGroup({
   errorMessage,
   children,
 }: PropsWithChildren<{ errorMessage?: string }>): ReactNode {

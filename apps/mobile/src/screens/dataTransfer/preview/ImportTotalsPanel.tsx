@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import type { ExportSource, ImportPlan } from '@/data/import/types';
 import { useFormatters } from '@/formatting/FormattersContext';
 
-export function ImportSummary({
+export function ImportTotalsPanel({
   source,
   plan,
 }: {
