@@ -188,10 +188,18 @@ if (isAndroid) {
 
   test('opens the exact-alarm settings on Android 14', async () => {
     mockAndroidApiLevel(34);
+    Linking.sendIntent.mockResolvedValueOnce(undefined);
     await createAlertService().openExactAlarmSettings();
     expect(Linking.sendIntent).toHaveBeenCalledWith(
       'android.settings.REQUEST_SCHEDULE_EXACT_ALARM',
     );
+  });
+
+  test('opens the app settings if the exact-alarm screen is missing', async () => {
+    mockAndroidApiLevel(34);
+    Linking.sendIntent.mockRejectedValueOnce(new Error('No activity for the intent'));
+    await createAlertService().openExactAlarmSettings();
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });
 
   test('offers no exact-alarm settings on Android 13', () => {

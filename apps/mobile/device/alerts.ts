@@ -73,7 +73,10 @@ async function removeAlert(id: string): Promise<void> {
 }
 
 function openExactAlarmSettings(): Promise<void> {
-  return Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
+  // Some vendors' systems have no such screen, but list the switch in the app's settings.
+  return Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM').catch(() =>
+    Linking.openSettings(),
+  );
 }
 
 /** Sets no notification handler: without one, an alert due in the foreground stays hidden. */

@@ -16,7 +16,6 @@ import { useDiary } from '@/stores/diaryHooks';
 
 import { SessionCard } from './SessionCard';
 
-
 const CARDS_PER_SCREEN = 4;
 
 export function ExerciseHistoryScreen({ route }: ScreenProps<'ExerciseHistory'>): ReactNode {

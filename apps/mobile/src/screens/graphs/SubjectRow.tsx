@@ -9,7 +9,6 @@ import { describeExercise } from '@/formatting/describeExercise';
 import type { GraphSubject } from '@/routes';
 import { useDiary } from '@/stores/diaryHooks';
 
-
 /** Names what a graph shows. */
 export function SubjectRow({
   subject,

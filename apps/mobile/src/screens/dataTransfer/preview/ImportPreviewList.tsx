@@ -17,7 +17,6 @@ import { ImportTotalsPanel } from './ImportTotalsPanel';
 import { ReportSection } from './ReportSection';
 import type { ImportFlow, ImportPreview } from '../useImportFlow';
 
-
 export function ImportPreviewList({
   preview,
   flow,
