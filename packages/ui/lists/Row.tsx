@@ -10,6 +10,7 @@ import { PressTarget } from '../controls/PressTarget';
 type RowProps = PropsWithChildren<{
   title: string;
   caption?: string;
+  maxCaptionLineCount?: number;
   icon?: IconSource;
   tone?: Tone;
   onPress?: () => void;
@@ -25,6 +26,7 @@ type RowProps = PropsWithChildren<{
 export function Row({
   title,
   caption,
+  maxCaptionLineCount,
   icon,
   tone,
   onPress,
@@ -49,7 +51,7 @@ export function Row({
           <Text variant={icon ? 'control' : 'heading'} tone={tone}>
             {title}
           </Text>
-          {caption ? <Caption>{caption}</Caption> : null}
+          {caption ? <Caption numberOfLines={maxCaptionLineCount}>{caption}</Caption> : null}
         </View>
         {children}
       </View>

@@ -38,6 +38,7 @@ export function RecentWorkoutRow({
     <Row
       title={title}
       caption={caption}
+      maxCaptionLineCount={3}
       onPress={onPress}
       action={<MoreButton title={title} actions={[saveRoutineAction]} />}
     />

@@ -17,7 +17,8 @@ export function createValueAxis(values: readonly number[], minStep: number): Val
   const multiplier = STEP_MULTIPLIERS.find(candidate => candidate * magnitude >= roughStep) ?? 10;
   const step = multiplier * magnitude * minStep;
 
-  const firstTickIndex = Math.max(0, Math.floor((lowest - padding) / step));
+  // Strictly below the lowest value, because the chart clips a dot on its bottom edge.
+  const firstTickIndex = Math.max(0, Math.ceil((lowest - padding) / step) - 1);
   const lastTickIndex = Math.ceil((highest + padding) / step);
   return {
     min: firstTickIndex * step,
