@@ -45,6 +45,8 @@ function createPhoneProject(displayName, { watchPlugins, ...preset }) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Each screen test file loads all of React Native, and a worker's heap grows with every file.
+  workerIdleMemoryLimit: '700MB',
   projects: [
     {
       displayName: 'rules',
