@@ -1,4 +1,6 @@
-export type CatalogLanguage = 'en' | 'de';
+import type { Settings } from './settings';
+
+export type CatalogLanguage = Exclude<Settings['language'], 'system'>;
 export type CatalogName = Record<CatalogLanguage, string>;
 export type CatalogExercise = CatalogName & { barbell?: true };
 export type CatalogBodyPartKey =
