@@ -39,6 +39,7 @@ export async function visitWorkoutScreens(app: AppDriver, visitScreen: VisitScre
   await visitScreen('body weight dialog', 'Cancel', 'Add body weight');
   await visitScreen('note dialog', 'Cancel', 'Add a note');
   await visitScreen('share preview', 'Cancel', 'Share');
+  await visitScreen('drawer', 'Back', 'Open menu');
 }
 
 /** Visits the other screens, starting on Today of a sample diary. */
@@ -49,6 +50,11 @@ export async function visitReviewScreens(app: AppDriver, visitScreen: VisitScree
   await app.tapButton('Back');
   await app.openDrawerItem('History');
   await visitScreen('history');
+  await visitScreen('past workout', 'Edit');
+  await app.tapButton('Add exercise');
+  await app.fillField('Search', 'press');
+  await visitScreen('search results');
+  await app.tapButton('Back', 'Back');
   await visitScreen('move workout', /^More/, 'Move to another day');
   await visitScreen('month chooser', 'Cancel', 'January 2027');
   await app.openDrawerItem('Graphs');
@@ -69,4 +75,14 @@ export async function visitReviewScreens(app: AppDriver, visitScreen: VisitScree
   await app.pickFile('log.csv', AMBIGUOUS_CSV);
   await app.getButton('Import').waitFor();
   await visitScreen('import preview');
+  for (const answer of ['kg', '3 Apr 2020']) {
+    await app.getOption(answer).tap();
+    await app.page.getByRole('radio', { name: answer, checked: true }).waitFor();
+  }
+  await app.tapButton('Import');
+  await app.getButton('Done').waitFor();
+  await visitScreen('import result');
+  await app.tapButton('Back', 'Automatic backups', /Before an import/);
+  await app.getButton('Restore').waitFor();
+  await visitScreen('restore dialog');
 }
